@@ -1,0 +1,11 @@
+const aliases = require('./aliases');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', {alias: aliases}],
+    'module:react-native-dotenv',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};
