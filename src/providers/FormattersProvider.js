@@ -1,0 +1,31 @@
+import {createContext, useContext, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {createFormatters} from '@utils/formatters';
+
+import {useServices} from './ServicesProvider';
+
+const FormattersContext = createContext(null);
+
+/** Returns the functions of `createFormatters`, for the current language and currency. */
+export const useFormatters = () => useContext(FormattersContext);
+
+/** Shares one set of Intl objects, which are slow to construct on Hermes. */
+const FormattersProvider = ({currencyCode, children}) => {
+  const {t, i18n} = useTranslation();
+  const {device, clock} = useServices();
+  const formatters = useMemo(() => {
+    const {countryCode, uses24HourClock} = device.getLocale();
+    return createFormatters({
+      locale: `${i18n.resolvedLanguage}-${countryCode}`,
+      currencyCode,
+      uses24HourClock,
+      t,
+      getTimeMs: clock.getTimeMs,
+    });
+  }, [clock, currencyCode, device, i18n.resolvedLanguage, t]);
+
+  return <FormattersContext value={formatters}>{children}</FormattersContext>;
+};
+
+export default FormattersProvider;
