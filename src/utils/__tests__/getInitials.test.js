@@ -1,0 +1,11 @@
+import {getInitials} from '../getInitials';
+
+test.each([
+  ['Kaveri Textiles', 'KT'],
+  ['green leaf bakery', 'GL'],
+  ['Meena', 'M'],
+  ['Rao & Sons', 'RS'],
+  ['कावेरी टेक्सटाइल्स', 'कट'],
+])('the initials of "%s" are %s', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
