@@ -10,6 +10,7 @@ const SOURCE_DIRECTORIES = [
   'navigation',
   'providers',
   'recording',
+  'records',
   'redux',
   'screens',
   'translations',

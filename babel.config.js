@@ -4,7 +4,7 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     ['module-resolver', {alias: aliases}],
-    'module:react-native-dotenv',
+    ['module:react-native-dotenv', {quiet: true}],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],

@@ -17,8 +17,8 @@ module.exports = {
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ['<rootDir>/test/faults/'],
   testTimeout: 30_000,
+  // Its `react-native` export condition has no CommonJS build.
+  moduleNameMapper: {'^mediabunny$': require.resolve('mediabunny')},
   transform: {'\\.mjs$': 'babel-jest'},
-  transformIgnorePatterns: [
-    `node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
-  ],
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };

@@ -1,0 +1,18 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** The endpoints that need no bearer token. */
+export const createPublicApi = client => ({
+  /** @returns {Promise<Schemas['AppConfig']>} */
+  fetchConfig: () => client.get('/config'),
+
+  /** @returns {Promise<Schemas['OtpChallenge']>} */
+  requestCode: phone => client.post('/auth/otp/request', {phone}),
+
+  /** @returns {Promise<Schemas['SignIn']>} */
+  verifyCode: (phone, code) => client.post('/auth/otp/verify', {phone, code}),
+
+  /** @returns {Promise<Schemas['Tokens']>} */
+  refreshTokens: refreshToken => client.post('/auth/refresh', {refreshToken}),
+
+  revokeToken: refreshToken => client.post('/auth/logout', {refreshToken}),
+});

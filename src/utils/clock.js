@@ -1,0 +1,1 @@
+export const getTimestamp = clock => new Date(clock.getTimeMs()).toISOString();
