@@ -1,0 +1,27 @@
+import js from '@eslint/js';
+import globals from 'globals';
+
+export default [
+  js.configs.recommended,
+  {
+    languageOptions: {globals: globals.node},
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+      'prefer-const': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/dev/**'],
+              message: 'The server must run without dev/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+];

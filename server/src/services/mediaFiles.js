@@ -1,0 +1,39 @@
+import {FILE_EXTENSIONS} from '@doorstep/domain/media.js';
+
+/** The first two digits of the id spread the files over 256 directories. */
+const getKeyPrefix = mediaId => `${mediaId.slice(0, 2)}/${mediaId}`;
+
+export const getFileKey = ({mediaId, chunkIndex, mime}) =>
+  `${getKeyPrefix(mediaId)}-${chunkIndex}.${FILE_EXTENSIONS[mime]}`;
+
+export const getThumbnailKey = mediaId =>
+  `${getKeyPrefix(mediaId)}-thumbnail.jpg`;
+
+/** Selects one file together with the `caseId` and `deleted` of its media record. */
+export const selectFile = (database, mediaId, chunkIndex) =>
+  database('mediaFiles')
+    .join('media', 'media.id', 'mediaFiles.mediaId')
+    .where({mediaId, chunkIndex})
+    .first(
+      'mediaId',
+      'chunkIndex',
+      'sizeBytes',
+      'sha256',
+      'mime',
+      'remoteKey',
+      'caseId',
+      'deleted',
+    );
+
+/** Returns `{remoteKey, receivedBytes}` for `file`. */
+export const getUploadProgress = async (mediaStore, file) => {
+  if (file.remoteKey) {
+    return {remoteKey: file.remoteKey, receivedBytes: file.sizeBytes};
+  }
+  // A whole but uncommitted partial file still needs a request with a byte in it to finish.
+  const partialSize = await mediaStore.getPartialSize(getFileKey(file));
+  return {
+    remoteKey: null,
+    receivedBytes: Math.min(partialSize, file.sizeBytes - 1),
+  };
+};
