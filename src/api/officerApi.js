@@ -28,17 +28,17 @@ export const createOfficerApi = (client, {clock, transfer}) => {
     forwardCase: (caseId, operationId, mediaIds) =>
       client.post(`/cases/${caseId}/forward`, {operationId, mediaIds}),
 
-    /** @returns {Promise<{session: Schemas['Session'], case: Schemas['Case']}>} */
+    /** @returns {Promise<Schemas['SavedSession']>} */
     saveSession: session => client.post('/sessions', session),
 
     /** @returns {Promise<{media: Schemas['Media'][]}>} */
     fetchCaseMedia: caseId => client.get(`/cases/${caseId}/media`),
 
-    /** @returns {Promise<Schemas['UploadTarget']>} */
+    /** @returns {Promise<Schemas['MediaRegistration']>} */
     registerFile: (metadata, signal) =>
       client.post('/media', metadata, {signal}),
 
-    /** @returns {Promise<Schemas['UploadReceipt']>} */
+    /** @returns {Promise<Schemas['UploadProgress']>} */
     uploadFile: ({uploadUrl, path, offset, sizeBytes, signal, onProgress}) =>
       client.put(uploadUrl, undefined, {
         signal,

@@ -39,7 +39,9 @@ export const listMissingEvidence = ({sessions, media}) => {
   const hasAudio = sessions.some(
     session =>
       session.endedAt !== null &&
-      activeMedia.some(item => item.id === session.audioMediaId),
+      activeMedia.some(
+        item => item.kind === 'audio' && item.id === session.audioMediaId,
+      ),
   );
   const hasPhoto = activeMedia.some(item => item.kind === 'photo');
   return [...(hasAudio ? [] : ['audio']), ...(hasPhoto ? [] : ['photo'])];
