@@ -1,6 +1,6 @@
 import {FRAME_DURATION_MS, getAacFrame, muxM4a} from './samples/createM4a.js';
 
-const CHUNK_DURATION_MS = 10 * 60 * 1000;
+export const CHUNK_DURATION_MS = 10 * 60 * 1000;
 const FLUSH_FRAME_COUNT = 64;
 
 const createFileName = timeMs => {

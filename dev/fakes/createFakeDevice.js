@@ -1,5 +1,5 @@
 import {assembleFakeDevice} from './assembleFakeDevice.js';
-import {nodeHost} from './hosts/nodeHost.js';
+import {nodeHost} from './nodeHost.js';
 
 /**
  * Returns `{services, controls}` for Jest and Node. Call `controls.kill()` afterwards.

@@ -1,4 +1,4 @@
-import {detectMimeType, FILE_HEADER_BYTES} from '../../../src/domain/media.js';
+import {detectMimeType, FILE_HEADER_BYTES} from '../../src/domain/media.js';
 
 // Browsers detect raster formats from their content, but SVG only from its type.
 const createBlob = bytes =>

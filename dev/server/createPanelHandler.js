@@ -1,0 +1,38 @@
+import {json} from 'node:stream/consumers';
+import {isCaseOpen} from '../../src/domain/caseStatus.js';
+
+const listPlaces = async database => {
+  const cases = await database('cases').orderBy('dealNumber', 'desc');
+  return cases
+    .filter(({status}) => isCaseOpen(status))
+    .map(({borrowerName, dealNumber, expectedLat, expectedLng}) => ({
+      borrowerName,
+      dealNumber,
+      lat: expectedLat,
+      lng: expectedLng,
+    }));
+};
+
+/** Returns a request handler that serves the control panel's routes, and passes the rest to `app`. */
+export const createPanelHandler = ({app, database, switches}) => {
+  const routes = {
+    'GET /dev/places': () => listPlaces(database),
+    'GET /dev/switches': () => switches,
+    'PATCH /dev/switches': async request =>
+      Object.assign(switches, await json(request)),
+  };
+
+  return async (request, response) => {
+    const route = routes[`${request.method} ${request.url}`];
+    if (!route) {
+      app(request, response);
+      return;
+    }
+    try {
+      const body = JSON.stringify(await route(request));
+      response.writeHead(200, {'Content-Type': 'application/json'}).end(body);
+    } catch (error) {
+      response.writeHead(500).end(error.message);
+    }
+  };
+};
