@@ -9,6 +9,8 @@ import {
   write,
 } from '@dr.pogodin/react-native-fs';
 import {fromByteArray} from 'base64-js';
+import {Platform} from 'react-native';
+import {getFreeDiskStorage} from 'react-native-device-info';
 import {
   convertPathToUri,
   convertUriToPath,
@@ -47,6 +49,15 @@ const listFiles = async directoryPath => {
   return pathsByEntry.flat();
 };
 
+const getFreeBytes = async () => {
+  const {freeSpace} = await getFSInfo();
+  // Both Android values are upper bounds: the first includes the blocks reserved
+  // for the system, and the second the read-only system partition.
+  return Platform.OS === 'android'
+    ? Math.min(freeSpace, await getFreeDiskStorage())
+    : freeSpace;
+};
+
 export const files = {
   getUri: async path => convertPathToUri(resolveDocumentPath(path)),
   moveIn,
@@ -61,5 +72,5 @@ export const files = {
     write(resolveDocumentPath(path), fromByteArray(bytes), offset, 'base64'),
   list: listFiles,
   remove: path => removeIfExists(resolveDocumentPath(path)),
-  getFreeBytes: async () => (await getFSInfo()).freeSpace,
+  getFreeBytes,
 };

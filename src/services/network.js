@@ -20,13 +20,12 @@ const subscribe = listener => {
 };
 
 export const createNetwork = apiUrl => {
-  // By default, reachability means reaching Google, on both platforms. That
-  // is false on a private network where our server is reachable.
+  // Android reports the system's own verdict. On iOS NetInfo sends a probe,
+  // by default to Google.
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/ping`,
     reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
     reachabilityShortTimeout: PROBE_RETRY_DELAY_MS,
-    useNativeReachability: false,
   });
   return {subscribe};
 };

@@ -39,6 +39,12 @@ const RECORDING_SESSION = {
 
 const PLAYBACK_SESSION = {iosCategory: 'playback', iosMode: 'default'};
 
+/** Far below the smallest step of a 24-bit microphone. */
+const MAX_RESIDUE = 1e-12;
+
+/** On muted input, Android's resampling filter settles at 1.4e-45 instead of 0. */
+const removeResidue = sample => (Math.abs(sample) < MAX_RESIDUE ? 0 : sample);
+
 const assertSuccess = (operation, {status, message}) => {
   if (status === 'error') {
     throw new Error(`AudioRecorder.${operation} failed: ${message}`);
@@ -89,7 +95,7 @@ export const createRecorder = () => {
         'onAudioReady',
         recorder.onAudioReady(BUFFER_OPTIONS, ({buffer}) =>
           onBuffer({
-            samples: buffer.getChannelData(0),
+            samples: buffer.getChannelData(0).map(removeResidue),
             sampleRate: buffer.sampleRate,
           }),
         ),

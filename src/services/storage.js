@@ -1,30 +1,33 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
-/** Each key is an SQLite variable, and Android allows 999 in a statement. */
-const MAX_BATCH_KEYS = 500;
+/** Each key is an SQLite variable. Up to Android 11, a statement can have 999. */
+const MAX_BATCH_KEYS = 999;
 
-const splitIntoBatches = keys =>
-  Array.from({length: Math.ceil(keys.length / MAX_BATCH_KEYS)}, (_, index) =>
-    keys.slice(index * MAX_BATCH_KEYS, (index + 1) * MAX_BATCH_KEYS),
-  );
+/** Calls `run` with each batch of `items`, in order, and returns the results. */
+const runInBatches = async (items, run) => {
+  const results = [];
+  for (let start = 0; start < items.length; start += MAX_BATCH_KEYS) {
+    results.push(await run(items.slice(start, start + MAX_BATCH_KEYS)));
+  }
+  return results;
+};
 
 export const storage = {
   open: name => {
-    const {getAllKeys, getMany, setMany, removeMany, clear} =
-      createAsyncStorage(name);
+    const database = createAsyncStorage(name);
     return {
-      getAllKeys,
-      getMany: async keys => {
-        const batches = splitIntoBatches(keys).map(batch => getMany(batch));
-        return Object.assign({}, ...(await Promise.all(batches)));
+      getAllKeys: () => database.getAllKeys(),
+      getMany: async keys =>
+        Object.assign({}, ...(await runInBatches(keys, database.getMany))),
+      setMany: async entries => {
+        await runInBatches(Object.entries(entries), batch =>
+          database.setMany(Object.fromEntries(batch)),
+        );
       },
-      setMany,
       removeMany: async keys => {
-        for (const batch of splitIntoBatches(keys)) {
-          await removeMany(batch);
-        }
+        await runInBatches(keys, database.removeMany);
       },
-      clear,
+      clear: () => database.clear(),
     };
   },
 };
