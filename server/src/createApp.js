@@ -11,6 +11,7 @@ import {
   rejectUnknownRoute,
   requireHttps,
 } from './http/middleware.js';
+import {DEFAULT_LIMITS} from './limits.js';
 import {createLogger} from './logger.js';
 import {createBackOfficeRouter} from './routes/backOffice.js';
 import {createOfficerRouter} from './routes/officer.js';
@@ -18,19 +19,6 @@ import {createPublicRouter} from './routes/public.js';
 import {generateSecureOtpCode} from './services/otp.js';
 
 const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
-
-const DEFAULT_LIMITS = {
-  otpTtlSeconds: 5 * 60,
-  otpMaxAttempts: 5,
-  otpResendSeconds: 30,
-  otpCodesPerPhonePerHour: 10,
-  // Requests and verifications together, sized for a branch that shares one address.
-  otpCallsPerAddressPerHour: 1000,
-  accessTokenTtlSeconds: 60 * 60,
-  refreshTokenTtlSeconds: 90 * 24 * 60 * 60,
-  staffTokenTtlSeconds: 12 * 60 * 60,
-  syncPageSize: 100,
-};
 
 /**
  * Returns the Express application. Service functions take the resulting `context` first.
