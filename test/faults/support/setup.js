@@ -1,0 +1,3 @@
+import {closePhones} from './phone';
+
+afterEach(closePhones);
