@@ -1,3 +1,5 @@
+/* global performance */
+
 export const clock = {
   getTimeMs: () => Date.now(),
   getMonotonicMs: () => performance.now(),

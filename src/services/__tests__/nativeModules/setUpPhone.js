@@ -8,6 +8,9 @@ import {createSystemModules} from './system';
 
 const EMITTER_METHODS = {addListener: () => {}, removeListeners: () => {}};
 
+// With a cold cache, the first test also transforms every library that it loads.
+jest.setTimeout(180_000);
+
 let fileSystem = null;
 
 afterEach(() => {
