@@ -6,7 +6,9 @@ import {createFileMediaStore} from '../../src/adapters/fileMediaStore.js';
 import {createApp} from '../../src/createApp.js';
 import {createTemporaryDatabase} from '../../src/database/temporaryDatabase.js';
 import {startListener} from '../../src/http/listen.js';
+import {DEFAULT_LIMITS} from '../../src/limits.js';
 import {createLogger} from '../../src/logger.js';
+import {generateSecureOtpCode} from '../../src/services/otp.js';
 import {createClient} from './client.js';
 
 export const OTP_SECRET = '9f2c47b1e8d3a6054c1b7e9a2d8f3c60';
@@ -21,13 +23,15 @@ export const startInstance = async (
   const parts = {
     database,
     mediaStore: createFileMediaStore(mediaDirectory),
+    otpSecret: OTP_SECRET,
+    generateOtpCode: generateSecureOtpCode,
+    limits: DEFAULT_LIMITS,
     smsGateway: {send: async message => sentMessages.push(message)},
     logger: createLogger('info', {write: line => logLines.push(line)}),
   };
   const listener = await startListener(
     createApp({
       ...parts,
-      otpSecret: OTP_SECRET,
       trustProxy: 'loopback',
       ...appOptions,
     }),
