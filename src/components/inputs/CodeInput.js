@@ -2,10 +2,9 @@ import {View} from 'react-native';
 import {CodeField} from 'react-native-confirmation-code-field';
 
 import AppText from '@components/base/AppText';
+import {CODE_LENGTH} from '@constants/signIn';
 import {normalizeDigits} from '@domain/digits';
 import {useTheme} from '@providers/ThemeProvider';
-
-export const CODE_LENGTH = 6;
 
 /** Leaves room to paste a whole SMS. */
 const MAX_INPUT_LENGTH = 320;

@@ -8,11 +8,13 @@ import {useTheme} from '@providers/ThemeProvider';
 
 /**
  * Keeps a screen clear of the system bars and the keyboard, with `header` and `footer` pinned.
+ * `bottomBar` is pinned above `footer`, at full width.
  * Clear `isScrollable` when `children` hold their own list.
  */
 const Screen = ({
   header,
   footer,
+  bottomBar,
   background = 'background',
   isScrollable = true,
   contentStyle,
@@ -46,6 +48,7 @@ const Screen = ({
         ) : (
           <View style={[tw`flex-1`, contentStyle]}>{children}</View>
         )}
+        {bottomBar}
         {footer && (
           <View
             style={tw.style(

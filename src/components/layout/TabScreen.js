@@ -1,0 +1,108 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, RefreshControl, View} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import Button from '@components/buttons/Button';
+import EmptyState from '@components/feedback/EmptyState';
+import ListSkeleton from '@components/feedback/ListSkeleton';
+import OfflineBanner from '@components/feedback/OfflineBanner';
+import UpdateBanner from '@components/feedback/UpdateBanner';
+import TabHeader from '@components/headers/TabHeader';
+import InterruptedVisitNotice from '@components/visit/InterruptedVisitNotice';
+import {useCaseSync} from '@hooks/data/useServerState';
+import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useTheme} from '@providers/ThemeProvider';
+import {selectSyncedAt} from '@redux/selectors/app';
+import {getErrorMessage} from '@utils/toasts';
+
+import Screen from './Screen';
+
+/** A tab's header, banners and refreshable list, with the states before the first sync. */
+const TabScreen = ({
+  title,
+  summary,
+  hasAge,
+  items,
+  renderItem,
+  toolbar,
+  emptyState,
+}) => {
+  const {t} = useTranslation();
+  const {tw, colors} = useTheme();
+  const hasSynced = useSelector(selectSyncedAt) !== null;
+  const sync = useCaseSync();
+  const [refresh, isRefreshing] = useAsyncAction(() =>
+    sync.refresh({throwOnError: true}),
+  );
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const renderEmptyList = () => {
+    if (hasSynced) {
+      return emptyState;
+    }
+    if (!sync.error) {
+      return <ListSkeleton />;
+    }
+    return (
+      <EmptyState
+        icon="cloud-alert-outline"
+        tone="warning"
+        title={t('lists.loadFailed')}
+        message={getErrorMessage(sync.error)}>
+        <Button
+          label={t('common.tryAgain')}
+          variant="secondary"
+          onPress={() => sync.refresh()}
+        />
+      </EmptyState>
+    );
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={title}
+          summary={summary}
+          hasAge={hasAge}
+          isRefreshing={isRefreshing || (!hasSynced && sync.isSyncing)}
+          onRefresh={refresh}
+        />
+      }>
+      <FlatList
+        ref={listRef}
+        data={items}
+        renderItem={info => <View style={tw`pb-3`}>{renderItem(info)}</View>}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow px-4 pb-1`}
+        ListHeaderComponent={
+          <View style={tw`gap-3`}>
+            <OfflineBanner />
+            <UpdateBanner />
+            <InterruptedVisitNotice />
+            {toolbar}
+            {/* Adds one gap below the last banner, and none when there is no banner. */}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={renderEmptyList()}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            colors={[colors.info]}
+            tintColor={colors.textMuted}
+            progressBackgroundColor={colors.surface}
+            onRefresh={refresh}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default TabScreen;
