@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import AppText from '@components/base/AppText';
+import Button from '@components/buttons/Button';
+import SectionCard from '@components/cards/SectionCard';
+import SectionLabel from '@components/headers/SectionLabel';
+import {useTheme} from '@providers/ThemeProvider';
+import {groupPhotosBySection} from '@utils/filterMedia';
+
+import GalleryImportSheet from './GalleryImportSheet';
+import PhotoGrid from './PhotoGrid';
+
+/** Photos by section. With `importSession`, it offers a gallery import into that session. */
+const PhotosCard = ({photos, sessionId, importSession, action}) => {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const [isImporting, setIsImporting] = useState(false);
+  return (
+    <SectionCard title={t('media.photos')} action={action}>
+      {photos.length === 0 && (
+        <AppText color="textMuted">{t('media.noPhotos')}</AppText>
+      )}
+      {groupPhotosBySection(photos).map(group => (
+        <View key={group.section} style={tw`gap-2`}>
+          <SectionLabel>
+            {t(`common.section.${group.section}`)} · {group.photos.length}
+          </SectionLabel>
+          <PhotoGrid photos={group.photos} sessionId={sessionId} />
+        </View>
+      ))}
+      {importSession && (
+        <Button
+          label={t('media.gallery.title')}
+          icon="image-multiple-outline"
+          variant="secondary"
+          onPress={() => setIsImporting(true)}
+        />
+      )}
+      {isImporting && importSession && (
+        <GalleryImportSheet
+          caseId={importSession.caseId}
+          sessionId={importSession.id}
+          onClose={() => setIsImporting(false)}
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+export default PhotosCard;
