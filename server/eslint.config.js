@@ -24,4 +24,8 @@ export default [
       ],
     },
   },
+  {
+    files: ['src/backOfficePages/public/*.js'],
+    languageOptions: {globals: globals.browser},
+  },
 ];

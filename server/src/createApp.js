@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
 import helmet from 'helmet';
+import {createOfficeRouter} from './backOfficePages/createOfficeRouter.js';
 import {requireApiKey, requireOfficer} from './http/authentication.js';
 import {handleError} from './http/errorHandler.js';
 import {
@@ -57,6 +58,7 @@ export const createApp = ({
   app.set('trust proxy', trustProxy);
   app.set('etag', false);
   app.use(logRequests(logger), helmet(), disableCaching, requireHttps);
+  app.use('/office', createOfficeRouter(context));
 
   app.use(['/cases', '/sessions', '/media'], requireOfficer(context));
   app.use('/back-office', requireApiKey(context));

@@ -118,6 +118,8 @@ export const errors = {
       'dealNumber',
       'Another case already has this deal number.',
     ),
+  invalidImport: problems =>
+    new ApiError(400, 'invalid_import', 'Nothing was imported.', {problems}),
   caseClosed: () =>
     new ApiError(
       403,

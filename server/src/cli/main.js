@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 import {ApiError, SetupError} from '../errors.js';
 import {addAccountCommands} from './accountCommands.js';
+import {addImportCommands} from './importCommands.js';
 import {addServerCommands} from './serverCommands.js';
 
 const program = new Command('npm run cli --').description(
@@ -8,6 +9,7 @@ const program = new Command('npm run cli --').description(
 );
 addServerCommands(program);
 addAccountCommands(program);
+addImportCommands(program);
 
 try {
   await program.parseAsync();

@@ -27,3 +27,6 @@ export const createOrganization = ({database}, {name, administrator}) =>
 
 export const listOrganizations = ({database}) =>
   database('organizations').orderBy('name').select('id', 'name');
+
+export const getOrganization = ({database}, actor) =>
+  database('organizations').where({id: actor.orgId}).first('id', 'name');

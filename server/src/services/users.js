@@ -54,14 +54,25 @@ const insertUser = (database, actor, values) =>
     return user;
   });
 
-const updateUser = async (transaction, actor, {userType, userId, values}) => {
-  const user = await selectUsers(transaction, actor, userType)
-    .where({id: toUuidOrNull(userId)})
-    .forNoKeyUpdate()
-    .first();
+const fetchUser = async (query, userType, userId) => {
+  const user = await query.where({id: toUuidOrNull(userId)}).first();
   if (!user) {
     throw errors.notFound(userType === 'officer' ? 'Officer' : 'Staff member');
   }
+  return user;
+};
+
+export const getUser = async ({database}, actor, userType, userId) => {
+  assertAdministrator(actor);
+  return fetchUser(selectUsers(database, actor, userType), userType, userId);
+};
+
+const updateUser = async (transaction, actor, {userType, userId, values}) => {
+  const user = await fetchUser(
+    selectUsers(transaction, actor, userType).forNoKeyUpdate(),
+    userType,
+    userId,
+  );
   const changes = listFieldChanges(user, values);
   if (changes.length === 0) {
     return user;

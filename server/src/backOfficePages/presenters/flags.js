@@ -1,0 +1,100 @@
+import {groupBy} from '../../collections.js';
+import {formatCount, formatDistance, formatDuration} from './formatters.js';
+import {LOCATION_CHECK_CHIPS} from './labels.js';
+
+const describeStartDistance = ({distanceM}) =>
+  `started ${formatDistance(distanceM)} from the expected place.`;
+
+/** Each code of `services/flags.js`, most serious first. `describe` continues "Visit 1 …". */
+const FLAG_TEXTS = {
+  mocked_location: {
+    tone: 'danger',
+    icon: 'mdiCrosshairsOff',
+    label: 'Fake location',
+    title: 'A location app supplied the position',
+    describe: () => 'has a simulated position, which proves nothing.',
+  },
+  duplicate_file: {
+    tone: 'danger',
+    icon: 'mdiContentCopy',
+    label: 'Reused file',
+    title: 'The same file is in another case',
+    describe: () => 'is identical to a file in',
+  },
+  location_fail: {
+    ...LOCATION_CHECK_CHIPS.fail,
+    label: 'Far from the place',
+    title: 'The visit was far from the expected place',
+    describe: describeStartDistance,
+  },
+  photo_far: {
+    tone: 'danger',
+    icon: 'mdiImageMarkerOutline',
+    label: 'Distant photo',
+    title: 'Photos were added far from the expected place',
+    describe: ({distanceM}) => `was added ${formatDistance(distanceM)} away.`,
+  },
+  location_warn: {
+    ...LOCATION_CHECK_CHIPS.warn,
+    label: 'Near the place',
+    title: 'The visit was near the expected place, but not at it',
+    describe: describeStartDistance,
+  },
+  clock_skew: {
+    tone: 'warning',
+    icon: 'mdiClockAlertOutline',
+    label: 'Wrong clock',
+    title: "The phone's clock was wrong",
+    describe: ({clockSkewMs}) =>
+      `has times that may be ${formatDuration(Math.abs(clockSkewMs))} too ${clockSkewMs > 0 ? 'late' : 'early'}.`,
+  },
+  interrupted_visit: {
+    tone: 'warning',
+    icon: 'mdiCellphoneOff',
+    label: 'Interrupted',
+    title: 'The visit was interrupted',
+    describe: () => 'stopped before the officer ended it.',
+  },
+  poor_accuracy: {
+    tone: 'warning',
+    icon: 'mdiCrosshairsQuestion',
+    label: 'Weak GPS',
+    title: 'The position is imprecise',
+    describe: ({accuracyM}) =>
+      `has a position that may be off by ${formatDistance(accuracyM)}.`,
+  },
+  audio_gaps: {
+    tone: 'warning',
+    icon: 'mdiMicrophoneOff',
+    label: 'Audio gaps',
+    title: 'Part of the conversation was not recorded',
+    describe: ({gapCount, gapDurationMs}) =>
+      `has ${formatCount(gapCount, 'gap')}, ${formatDuration(gapDurationMs)} in all.`,
+  },
+  gallery_source: {
+    tone: 'warning',
+    icon: 'mdiImageMultipleOutline',
+    label: 'Gallery photo',
+    title: "Photos came from the phone's gallery",
+    describe: () => 'may have been taken at another time or place.',
+  },
+};
+
+/** Returns the texts and `flags` of each code that occurs, most serious first. */
+export const summarizeFlags = flags => {
+  const flagsByCode = groupBy(flags, 'code');
+  return Object.entries(FLAG_TEXTS)
+    .filter(([code]) => flagsByCode.has(code))
+    .map(([code, texts]) => ({...texts, flags: flagsByCode.get(code)}));
+};
+
+/** Adds a sentence for each flag. `subjectsById` has the `{name, anchor}` of visits and media. */
+export const explainFlags = (flags, subjectsById) =>
+  summarizeFlags(flags).map(group => ({
+    ...group,
+    sentences: group.flags.map(flag => ({
+      subject: subjectsById.get(flag.mediaId ?? flag.sessionId),
+      text: group.describe(flag),
+      otherCases: flag.otherCases ?? [],
+    })),
+  }));

@@ -1,0 +1,50 @@
+import {setUpAudioPlayer} from './audioPlayer.js';
+import {setUpPhotoViewer} from './photoViewer.js';
+import {formatDateTime} from './timeFormat.js';
+
+const forEachElement = (selector, callback) =>
+  document.querySelectorAll(selector).forEach(element => callback(element));
+
+const addListeners = (selector, eventName, handle) =>
+  forEachElement(selector, element =>
+    element.addEventListener(eventName, () => handle(element)),
+  );
+
+forEachElement('time', time => {
+  time.textContent = formatDateTime(
+    time.dateTime,
+    document.documentElement.lang,
+  );
+});
+forEachElement('[data-audio-player]', setUpAudioPlayer);
+forEachElement('[data-photo-viewer]', setUpPhotoViewer);
+
+addListeners('[data-open-dialog]', 'click', button =>
+  document.getElementById(button.dataset.openDialog).showModal(),
+);
+addListeners('[data-close-dialog]', 'click', button =>
+  button.closest('dialog').close(),
+);
+addListeners('[data-print]', 'click', () => window.print());
+addListeners('input[type=file]', 'change', ({form, files}) => {
+  form.querySelector('[data-file-name]').textContent =
+    files[0]?.name ?? 'No file chosen';
+});
+
+// A double click must not send a second request, whose refusal would replace the confirmation.
+forEachElement('form[method=post]', form =>
+  form.addEventListener('submit', event => {
+    if (form.ariaBusy) {
+      event.preventDefault();
+    }
+    form.ariaBusy = 'true';
+  }),
+);
+// The back-forward cache restores a page with its forms still busy.
+window.addEventListener('pageshow', () =>
+  forEachElement('form', form => form.removeAttribute('aria-busy')),
+);
+
+const firstInvalidField = document.querySelector('[aria-invalid=true]');
+firstInvalidField?.closest('dialog')?.showModal();
+firstInvalidField?.focus();

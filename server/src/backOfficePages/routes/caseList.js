@@ -1,0 +1,64 @@
+import {CASE_STATUSES} from '@doorstep/domain/caseStatus.js';
+import {Router} from 'express';
+import {listCases} from '../../services/caseReports.js';
+import {
+  buildUrl,
+  describePaging,
+  fetchRequestedPage,
+  listOfficerOptions,
+  readQueryText,
+} from '../listing.js';
+import {summarizeFlags} from '../presenters/flags.js';
+import {renderPage} from '../rendering.js';
+
+const QUEUE_PATH = '/office';
+const ALL_CASES_PATH = '/office/cases';
+
+export const createCaseListRouter = context => {
+  const router = Router();
+
+  const renderCaseList = async (request, response, {path, status}) => {
+    const {actor} = request;
+    const isQueue = path === QUEUE_PATH;
+    const filters = {
+      search: readQueryText(request, 'search'),
+      officerId: readQueryText(request, 'officerId'),
+    };
+    const result = await fetchRequestedPage(request, pageRequest =>
+      listCases(context, actor, {...filters, status, ...pageRequest}),
+    );
+    const statusParameter = isQueue ? {} : {status};
+
+    renderPage(response, 'caseList', {
+      isQueue,
+      path,
+      status,
+      filters,
+      isFiltered: Object.values(filters).some(Boolean),
+      clearFiltersUrl: buildUrl(path, statusParameter),
+      statusTabs: [undefined, ...CASE_STATUSES].map(tabStatus => ({
+        status: tabStatus,
+        url: buildUrl(ALL_CASES_PATH, {status: tabStatus, ...filters}),
+      })),
+      officerOptions: await listOfficerOptions(context, actor),
+      cases: result.items.map(loanCase => ({
+        ...loanCase,
+        flags: summarizeFlags(loanCase.flags),
+      })),
+      paging: describePaging(result, path, {...statusParameter, ...filters}),
+    });
+  };
+
+  router.get('/', (request, response) =>
+    renderCaseList(request, response, {path: QUEUE_PATH, status: 'forwarded'}),
+  );
+
+  router.get('/cases', (request, response) =>
+    renderCaseList(request, response, {
+      path: ALL_CASES_PATH,
+      status: CASE_STATUSES.find(status => status === request.query.status),
+    }),
+  );
+
+  return router;
+};
