@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
 import {setTimeout} from 'node:timers/promises';
 import concurrently from 'concurrently';
 import {createFileMediaStore} from '../server/src/adapters/fileMediaStore.js';
@@ -53,15 +55,21 @@ const prepareData = async () => {
   }
 };
 
-const isApiReachable = () =>
-  fetch(`${PREVIEW_URL}/api/health`).then(
-    response => response.ok,
-    () => false,
-  );
+const isListening = port => {
+  const socket = connect(port, '127.0.0.1');
+  return once(socket, 'connect')
+    .then(
+      () => true,
+      () => false,
+    )
+    .finally(() => socket.destroy());
+};
 
 const printAddressesWhenReady = async () => {
-  while (!(await isApiReachable())) {
-    await setTimeout(POLL_INTERVAL_MS, undefined, {ref: false});
+  for (const port of [API_PORT, PREVIEW_PORT]) {
+    while (!(await isListening(port))) {
+      await setTimeout(POLL_INTERVAL_MS, undefined, {ref: false});
+    }
   }
   printAddresses({previewUrl: PREVIEW_URL, apiUrl: API_URL});
 };
