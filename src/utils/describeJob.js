@@ -1,5 +1,7 @@
 import i18n from '@translations/i18n';
 
+import {describeMedia} from './describeMedia';
+
 const ACTION_ICONS = {
   editCase: 'pencil-outline',
   completeCase: 'check-circle-outline',
@@ -9,28 +11,18 @@ const ACTION_ICONS = {
   deleteMedia: 'trash-can-outline',
 };
 
-const MEDIA_ICONS = {
-  audio: 'microphone-outline',
-  photo: 'image-outline',
-  document: 'file-document-outline',
-};
-
-const getFileTitle = ({media, chunkIndex}) => {
-  if (media.kind === 'photo') {
-    return i18n.t(`uploads.item.photo.${media.section}`);
-  }
-  if (media.kind === 'document') {
-    return media.title ?? i18n.t('uploads.item.document');
-  }
-  return media.files.length > 1
-    ? i18n.t('uploads.item.audioPart', {number: chunkIndex + 1})
-    : i18n.t('uploads.item.audio');
+const describeFile = ({media, file}) => {
+  const {title, icon} = describeMedia({...media, mime: file.mime});
+  const partTitle = i18n.t('uploads.item.audioPart', {
+    number: file.chunkIndex + 1,
+  });
+  return {title: media.files.length > 1 ? partTitle : title, icon};
 };
 
 /** Returns the `{title, icon}` of an item of `selectQueueItems`. */
 export const describeJob = item =>
   item.action === 'uploadFile'
-    ? {title: getFileTitle(item), icon: MEDIA_ICONS[item.media.kind]}
+    ? describeFile(item)
     : {
         title: i18n.t(`uploads.item.${item.action}`),
         icon: ACTION_ICONS[item.action],

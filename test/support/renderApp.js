@@ -82,6 +82,9 @@ export const renderApp = async ({
   deviceState = {},
   routes = {},
 } = {}) => {
+  // The app runs on real timers, so lists and animations also update between `act` scopes.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   const api = createFakeApi(routes);
   const {services, controls} = createFakeDevice({
     sendRequest: api.sendRequest,

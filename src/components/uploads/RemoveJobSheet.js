@@ -23,7 +23,7 @@ const RemoveJobSheet = ({item, onClose}) => {
       isDestructive
       title={t('uploads.remove.title', {title: describeJob(item).title})}
       message={t(`uploads.remove.consequence.${consequence}`)}
-      confirmLabel={t('uploads.remove.action')}
+      confirmLabel={t('uploads.remove.confirm')}
       cancelLabel={t('uploads.remove.keep')}
       onConfirm={removeJob}
       onClose={onClose}

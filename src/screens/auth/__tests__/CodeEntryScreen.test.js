@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {OFFICER} from '../../../../test/support/buildRecords';
 import {
@@ -34,9 +34,9 @@ const openCodeEntry = async (respondToVerify = respondWithSignIn) => {
 };
 
 test('the sixth digit signs in and opens Assigned', async () => {
-  const {user} = await openCodeEntry();
+  await openCodeEntry();
 
-  await user.type(getCodeInput(), '481902');
+  fireEvent.changeText(getCodeInput(), '481902');
 
   expect(await screen.findByText('No cases assigned')).toBeOnTheScreen();
 });
@@ -44,9 +44,9 @@ test('the sixth digit signs in and opens Assigned', async () => {
 test.each(['481 902', '४८१९०२', 'Valid for 5 minutes: 481902 is your code.'])(
   'reads the code from pasted "%s"',
   async pastedText => {
-    const {api, user} = await openCodeEntry();
+    const {api} = await openCodeEntry();
 
-    await user.paste(getCodeInput(), pastedText);
+    fireEvent.changeText(getCodeInput(), pastedText);
     await screen.findByText('No cases assigned');
 
     expect(api.listRequestBodies(VERIFY_ROUTE)).toEqual([

@@ -129,7 +129,7 @@ test('a refused item is removed after a confirmation', async () => {
   });
 
   await press('Remove Electricity bill');
-  await press('Remove');
+  await press('Yes, remove');
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
