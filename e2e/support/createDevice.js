@@ -1,3 +1,5 @@
+import {Buffer} from 'node:buffer';
+
 const CONTROL_NAMES = [
   'advance',
   'getNotification',
@@ -26,7 +28,14 @@ export const createDevice = page => {
 
     getHistory: () => page.evaluate(() => window.controls.history),
 
-    listFiles: () => page.evaluate(() => window.controls.fileSystem.list('')),
+    /** Returns the contents of the files on the phone. */
+    readFiles: async () => {
+      const contents = await page.evaluate(() => {
+        const {list, read} = window.controls.fileSystem;
+        return list('').map(read);
+      });
+      return contents.map(bytes => Buffer.from(bytes));
+    },
 
     /** Starts the app. If it is running, this kills it first; its stored data stays. */
     launch: async () => {

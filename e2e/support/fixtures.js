@@ -43,14 +43,17 @@ export const test = baseTest.extend({
   },
 
   /** The launched app's fake device. An uncaught error in the app fails the test. */
-  device: async ({page}, provide) => {
-    const uncaughtErrors = [];
-    page.on('pageerror', error => uncaughtErrors.push(error.stack));
-    const device = createDevice(page);
-    await device.launch();
+  device: [
+    async ({page}, provide) => {
+      const uncaughtErrors = [];
+      page.on('pageerror', error => uncaughtErrors.push(error.stack));
+      const device = createDevice(page);
+      await device.launch();
 
-    await provide(device);
+      await provide(device);
 
-    expect(uncaughtErrors).toEqual([]);
-  },
+      expect(uncaughtErrors).toEqual([]);
+    },
+    {auto: true},
+  ],
 });
