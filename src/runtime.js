@@ -53,7 +53,9 @@ export const createRuntime = services => {
   const handleConnectionChange = isConnected => {
     const wasConnected = store.getState().app.isConnected;
     store.dispatch(connectionChanged(isConnected));
-    if (isConnected && !wasConnected) {
+    if (!isConnected) {
+      extra.account?.queue.resetOfflineAttempts();
+    } else if (!wasConnected) {
       extra.account?.queue.runNow();
       refetchServerState();
     }

@@ -1,5 +1,7 @@
+import {isRetryableStatus} from '@domain/backoff';
 import {AppError} from '@utils/AppError';
 import {createSingleFlight} from '@utils/concurrency';
+import {createCaptivePortalError} from './errors';
 
 /** Resolves the keychain's `{officer, accessToken, refreshToken}`, or null. */
 export const readSignIn = async keychain => JSON.parse(await keychain.read());
@@ -31,7 +33,10 @@ export const createCredentials = ({signIn, keychain, publicApi, onExpire}) => {
         await keychain.clear();
       }
       assertOpen();
-      throw error;
+      // The API refuses a refresh only with 401. Another 4xx must not fail the waiting job.
+      throw error.status && !isRetryableStatus(error.status)
+        ? createCaptivePortalError(error.status)
+        : error;
     }
   };
 

@@ -21,27 +21,41 @@ export const createCaptivePortalError = status =>
     `Response with status ${status} is not from the Doorstep API`,
   );
 
-const parseRetryAfterSeconds = header => {
+/** A date is measured from the response's own, since the phone's clock can be wrong. */
+const parseRetryAfterSeconds = ({'retry-after': header, date}) => {
   if (!header) {
     return null;
   }
   const seconds = /^\d+$/.test(header)
     ? Number(header)
-    : Math.ceil((Date.parse(header) - Date.now()) / 1000);
+    : Math.ceil((Date.parse(header) - Date.parse(date)) / 1000);
   return seconds >= 0 ? seconds : null;
 };
 
 const isJsonObject = data => typeof data === 'object' && data !== null;
 
+/**
+ * A success removes a job, so a proxy's own 2xx must not pass for one. A request names
+ * the `expectedMime` of its file or an `expectedField` of its JSON.
+ */
+const isSuccess = ({status, headers, data, config}) => {
+  const {expectedMime, expectedField} = config;
+  if (expectedMime) {
+    return status === 200 && headers['content-type']?.startsWith(expectedMime);
+  }
+  const isJson = status === 200 && isJsonObject(data);
+  return expectedField
+    ? isJson && expectedField in data
+    : isJson || status === 204;
+};
+
 /** Returns the ApiError that an HTTP response represents, or null for a success. */
-export const getResponseError = ({status, headers, data, config}) => {
-  const hasExpectedBody = config.expectedMime
-    ? headers['content-type']?.startsWith(config.expectedMime)
-    : isJsonObject(data);
-  if (status === 204 || (status === 200 && hasExpectedBody)) {
+export const getResponseError = response => {
+  if (isSuccess(response)) {
     return null;
   }
 
+  const {status, headers, data} = response;
   const {code, message, ...details} = isJsonObject(data) ? data : {};
   const isIntercepted =
     status < 400 ||
@@ -57,7 +71,7 @@ export const getResponseError = ({status, headers, data, config}) => {
       status,
       details: {
         ...details,
-        retryAfterSeconds: parseRetryAfterSeconds(headers['retry-after']),
+        retryAfterSeconds: parseRetryAfterSeconds(headers),
       },
     },
   );

@@ -127,12 +127,20 @@ export const createLocationTracker = ({location, clock, onChange}) => {
     return fix;
   };
 
+  /** A fresh fix or else the last one of this watch, so never an earlier visit's. */
+  const getLastKnownFix = () =>
+    watch && (getFreshFix() ?? watch.fixes[0] ?? null);
+
+  /** Resolves a fix for a geotag, or null. It waits only for a search that has not timed out. */
+  const waitForGeotagFix = async () =>
+    getLastKnownFix() ?? (watch?.hasTimedOut ? null : waitForFix());
+
   return {
     acquire,
     restartSearch: () => watch && restartSearch(),
     waitForFix,
     getFreshFix: () => watch && getFreshFix(),
-    /** A fresh fix or else the last one of this watch, so never an earlier visit's. */
-    getLastKnownFix: () => watch && (getFreshFix() ?? watch.fixes[0] ?? null),
+    getLastKnownFix,
+    waitForGeotagFix,
   };
 };

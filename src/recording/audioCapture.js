@@ -7,10 +7,12 @@ import {readStorageLevel} from './storageLevel';
 /** With the time of one flush, this bounds the audio that a crash loses. */
 const FLUSH_INTERVAL_MS = 1000;
 const STATUS_INTERVAL_MS = 500;
+const OPEN_GAP_INTERVAL_MS = 5000;
 
 /**
  * Runs the recorder for one visit: its chunks, recovery audio, gaps and free space.
  * `listener` is `{onLevel, onStatusChange, onGap, onStorageChange}`.
+ * `onGap` repeats for a gap that lasts, so that a kill during it leaves it logged.
  */
 export const createAudioCapture = ({services, recordStore, listener}) => {
   const {appState, clock, files, recorder} = services;
@@ -19,6 +21,7 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
   let startedMonotonicMs;
   let status = 'recording';
   let lastFlushMs = 0;
+  let lastOpenGapCheckMs = 0;
   let runningFlush = null;
   let isMonitoring = false;
   let cancelStatusTimer;
@@ -35,10 +38,22 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
     }
   };
 
+  const reportOpenGap = elapsedMs => {
+    lastOpenGapCheckMs = elapsedMs;
+    const openGap = gapDetector.getOpenGap(elapsedMs);
+    if (openGap) {
+      listener.onGap(openGap);
+    }
+  };
+
   // iOS delivers no buffers during a call, so only a timer can notice that gap.
   const scheduleStatusUpdate = () => {
     cancelStatusTimer = clock.setTimer(() => {
       updateStatus();
+      const elapsedMs = getElapsedMs();
+      if (elapsedMs - lastOpenGapCheckMs >= OPEN_GAP_INTERVAL_MS) {
+        reportOpenGap(elapsedMs);
+      }
       scheduleStatusUpdate();
     }, STATUS_INTERVAL_MS);
   };
@@ -113,10 +128,7 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
       isMonitoring = false;
       cancelStatusTimer();
       unsubscribeFromAppState();
-      const openGap = gapDetector.getOpenGap(elapsedMs);
-      if (openGap) {
-        listener.onGap(openGap);
-      }
+      reportOpenGap(elapsedMs);
     }
     // If the chunk cannot be closed, its recovery audio is saved instead.
     await recorder.stop().catch(() => {});

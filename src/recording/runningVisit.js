@@ -15,7 +15,7 @@ import {showVisitNotification} from './visitNotification';
 export const createRunningVisit = context => {
   const {services, recordStore, locationTracker, officerId, listener} = context;
   const {clock, notifications} = services;
-  const audioGaps = [];
+  let audioGaps = [];
   let startedMonotonicMs = clock.getMonotonicMs();
   let stoppedVisit = null;
 
@@ -26,12 +26,13 @@ export const createRunningVisit = context => {
   };
 
   const handleGap = gap => {
-    audioGaps.push(gap);
+    audioGaps = [
+      ...audioGaps.filter(({offsetMs}) => offsetMs !== gap.offsetMs),
+      gap,
+    ];
     // This copy is for crash recovery; the session's end stores `audioGaps` again.
     recordStore
-      .update(({meta}) => [
-        putRecord('meta', {...meta.visit, audioGaps: [...audioGaps]}),
-      ])
+      .update(({meta}) => [putRecord('meta', {...meta.visit, audioGaps})])
       .catch(() => listener.onChange({hasWriteFailed: true}));
   };
 

@@ -47,7 +47,11 @@ export const listStartChanges = (records, start) => {
     capturedAt: startedAt,
     ...toGeotag(fix),
   };
+  const {visitNotice} = records.meta;
   return [
+    ...(visitNotice?.caseId === caseId
+      ? [removeRecord('meta', visitNotice)]
+      : []),
     putRecord('sessions', session),
     putRecord('meta', {
       id: 'visit',

@@ -35,7 +35,7 @@ export const createVisitController = ({listener, ...context}) => {
   let current = null;
 
   const releaseVisit = () => {
-    current.releaseLocation();
+    current?.releaseLocation();
     current = null;
     listener.onEnd();
   };
@@ -70,6 +70,8 @@ export const createVisitController = ({listener, ...context}) => {
       if (!fix) {
         throw new AppError('no_location', 'No location fix within 30 s');
       }
+      // The case can be locked, or the account closed, during the wait.
+      assertCaseUnlocked(recordStore.getRecords(), caseId);
       await visit.start({caseId, fix, radii, consentConfirmedAt});
     } catch (error) {
       releaseVisit();

@@ -27,8 +27,8 @@ const removeNullKeys = async (database, values) => {
 };
 
 /**
- * `setMany` is atomic, but a set plus a remove is not. So a removal is first written
- * as null with the other values, and its key is removed afterwards.
+ * `setMany` is atomic for up to 999 keys, and writes more in order. A set plus a remove is
+ * not atomic, so a removal is first written as null with the other values.
  */
 const writeValues = async (database, values) => {
   await database.setMany(

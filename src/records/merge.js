@@ -89,7 +89,10 @@ const mergeSyncedCase = (records, {sessions, media, ...remoteCase}) => [
   ...mergeMedia(records, remoteCase, media),
 ];
 
-/** Returns the changes that merge one page of `GET /cases` and advance its cursor. */
+/**
+ * Returns the changes that merge one page of `GET /cases` and advance its cursor.
+ * A page can exceed one transaction, so the cursor goes last: a kill repeats the page.
+ */
 export const mergeSyncPage = (records, page, syncedAt) => [
   ...page.cases.flatMap(syncedCase => mergeSyncedCase(records, syncedCase)),
   ...page.removedCaseIds

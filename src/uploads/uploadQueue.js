@@ -1,5 +1,6 @@
 import {putRecord, removeRecord} from '@records/changes';
 import {listObsoleteRecords} from '@records/cleanup';
+import {UNATTEMPTED} from '@records/jobChanges';
 import {sortJobs} from '@records/queries';
 import {JOB_HANDLERS} from './jobHandlers';
 import {applyFailure, calculateRetryDelayMs} from './retryPolicy';
@@ -116,6 +117,17 @@ export const createUploadQueue = ({
     advance();
   };
 
+  /** The network status lags, so attempts that got no response before an outage was reported were part of it. */
+  const resetOfflineAttempts = () =>
+    recordStore
+      .update(({jobs}) =>
+        Object.values(jobs)
+          .filter(job => job.lastError === 'offline')
+          .map(job => putRecord('jobs', {...job, ...UNATTEMPTED})),
+      )
+      // The jobs then keep their counts, and can be retried manually.
+      .catch(() => {});
+
   const stop = () => {
     isStopped = true;
     activeRun?.abortController.abort();
@@ -123,5 +135,5 @@ export const createUploadQueue = ({
     listener.onJobEnd();
   };
 
-  return {advance, runNow, stop};
+  return {advance, runNow, resetOfflineAttempts, stop};
 };

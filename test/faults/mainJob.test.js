@@ -23,14 +23,13 @@ import {
   recordVisit,
   setUpAssignedCase,
   setUpCompletedCase,
+  setUpUnsentVisit,
   setUpVisitedCase,
 } from './support/officer';
 import {calculateSha256, listStoredHashes} from './support/server';
 
 test('an offline visit reaches the server byte for byte', async () => {
-  const {phone, caseId} = await setUpAssignedCase();
-  await goOffline(phone);
-  await recordVisit(phone, caseId);
+  const {phone, caseId} = await setUpUnsentVisit();
   await attachPdf(phone, caseId);
   const media = phone.select(selectCaseMedia, caseId);
   const localHashes = media.map(({files}) =>
@@ -69,9 +68,7 @@ test('a closed audio chunk uploads while the visit continues', async () => {
 });
 
 test('a case completed offline is completed on the server after its evidence', async () => {
-  const {phone, caseId} = await setUpAssignedCase();
-  await goOffline(phone);
-  await recordVisit(phone, caseId);
+  const {phone, caseId} = await setUpUnsentVisit();
   await phone.dispatch(completeCase(caseId));
 
   await goOnline(phone);

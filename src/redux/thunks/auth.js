@@ -36,23 +36,36 @@ export const verifyCode =
     }
   };
 
-/** Erases the officer's data from this phone, unless some of it is unsent. */
+const eraseUnlessUnsent = async (account, files, records) => {
+  if (Object.keys(records.jobs).length === 0) {
+    await account.recordStore.erase();
+    await files.remove(getOfficerDirectory(account.officerId));
+  }
+};
+
+/**
+ * Erases the officer's data from this phone, unless some of it is unsent. The tokens go
+ * last, so that a kill leaves the officer signed in rather than their data behind.
+ */
 export const signOut = () => async (dispatch, getState, extra) => {
   const {account, publicApi, queryClient, services} = extra;
   if (getState().records.meta.visit) {
     throw new AppError('visit_running', 'Sign-out requires no running visit');
   }
-  await account.close();
   // The records cannot change once the account is closed.
-  const hasUnsentWork = Object.keys(getState().records.jobs).length > 0;
-  await dispatch(switchAccount(null));
-  queryClient.removeQueries({queryKey: ['media']});
-  await services.keychain.clear();
-  // Offline, the token cannot be revoked; it is no longer stored, and expires.
-  publicApi.revokeToken(account.credentials.getRefreshToken()).catch(() => {});
-
-  if (!hasUnsentWork) {
-    await account.recordStore.erase();
-    await services.files.remove(getOfficerDirectory(account.officerId));
+  await account.close();
+  try {
+    await eraseUnlessUnsent(
+      account,
+      services.files,
+      getState().records,
+    ).finally(services.keychain.clear);
+  } finally {
+    await dispatch(switchAccount(null));
+    queryClient.removeQueries({queryKey: ['media']});
+    // Offline, the token cannot be revoked; it is no longer stored, and expires.
+    publicApi
+      .revokeToken(account.credentials.getRefreshToken())
+      .catch(() => {});
   }
 };

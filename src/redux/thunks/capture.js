@@ -28,8 +28,7 @@ const createJpeg = (images, sourceUri, longEdgePx) =>
 const describeCapture = async ({account, locationTracker, services}) => {
   const capturedAt = getTimestamp(services.clock);
   // During a visit there is always a known fix, so the shutter never waits.
-  const fix =
-    locationTracker.getLastKnownFix() ?? (await locationTracker.waitForFix());
+  const fix = await locationTracker.waitForGeotagFix();
   const {officerId} = account;
   return {id: createUuid(), officerId, capturedAt, ...toGeotag(fix)};
 };
@@ -37,17 +36,24 @@ const describeCapture = async ({account, locationTracker, services}) => {
 /** Moves the file into permanent storage first, and then writes its record with its job. */
 const saveMedia = async ({files, account, fields, uri, mime}) => {
   const path = getMediaPath(account.officerId, fields.id, mime);
-  await files.moveIn(uri, path);
-  const file = await describeFile(files, path, mime);
-  const media = createMediaRecord({...fields, files: [file]});
-  await account.recordStore.update(records => {
-    assertCanChangeMedia(records, media.caseId);
-    return [
-      putRecord('media', media),
-      ...enqueueJobs(records, media.caseId, [describeUploadJob(media, file)]),
-    ];
-  });
-  return media.id;
+  try {
+    await files.moveIn(uri, path);
+    const file = await describeFile(files, path, mime);
+    const media = createMediaRecord({...fields, files: [file]});
+    await account.recordStore.update(records => {
+      assertCanChangeMedia(records, media.caseId);
+      return [
+        putRecord('media', media),
+        ...enqueueJobs(records, media.caseId, [describeUploadJob(media, file)]),
+      ];
+    });
+  } catch (error) {
+    // The usual cause is full storage, so the space is freed now and not at the next launch.
+    const paths = [path, fields.thumbnailPath].filter(Boolean);
+    await Promise.allSettled(paths.map(unusedPath => files.remove(unusedPath)));
+    throw error;
+  }
+  return fields.id;
 };
 
 /** `source` is 'camera' or 'gallery'. Resolves the media id once the photo is durable. */

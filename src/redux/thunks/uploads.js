@@ -6,6 +6,7 @@ import {
   deleteMediaLocally,
 } from '@records/jobChanges';
 import {findMedia} from '@records/queries';
+import {AppError} from '@utils/AppError';
 import {updateRecords} from './updateRecords';
 
 /** Runs pending and failed jobs now. Without `jobIds`, it retries all of them. */
@@ -22,6 +23,12 @@ export const retryJobs =
   };
 
 const listDiscardChanges = (records, job) => {
+  if (job.mediaId === records.meta.visit?.audio.id) {
+    throw new AppError(
+      'visit_running',
+      `Media ${job.mediaId} is still being recorded`,
+    );
+  }
   const media = findMedia(records, job.caseId, job.mediaId);
   if (job.action === 'uploadFile') {
     // The server would refuse the deletion of a closed case's media as well.

@@ -51,7 +51,7 @@ const getRunningSessionId = (phone, caseId) => {
 };
 
 /** Resolves the URI of a small JPEG of random pixels, so that each photo has its own hash. */
-export const createCameraFile = async phone => {
+const createCameraFile = async phone => {
   const raw = {width: PHOTO_EDGE_PX, height: PHOTO_EDGE_PX, channels: 3};
   const bytes = await sharp(randomBytes(PHOTO_EDGE_PX ** 2 * 3), {raw})
     .jpeg()
@@ -59,18 +59,18 @@ export const createCameraFile = async phone => {
   return phone.controls.createTemporaryFile(bytes, 'photo.jpg');
 };
 
-export const buildPhotoInput = async (phone, caseId) => ({
-  sourceUri: await createCameraFile(phone),
-  caseId,
-  sessionId: getRunningSessionId(phone, caseId),
-  section: 'business',
-  collateral: false,
-  source: 'camera',
-});
-
 /** Resolves the media id. */
 export const takePhoto = async (phone, caseId) =>
-  phone.dispatch(savePhoto(await buildPhotoInput(phone, caseId)));
+  phone.dispatch(
+    savePhoto({
+      sourceUri: await createCameraFile(phone),
+      caseId,
+      sessionId: getRunningSessionId(phone, caseId),
+      section: 'business',
+      collateral: false,
+      source: 'camera',
+    }),
+  );
 
 /** Attaches a PDF of random content, and resolves `{mediaId, sha256}`. */
 export const attachPdf = async (phone, caseId, sizeBytes = 4 * KIBIBYTE) => {
@@ -116,7 +116,9 @@ export const goOffline = phone => phone.update({isConnected: false});
 
 export const goOnline = phone => phone.update({isConnected: true});
 
-export const listJobs = phone => phone.select(selectQueueItems);
+/** Returns the upload queue screen's items, without the records that they refer to. */
+export const listJobs = phone =>
+  phone.select(selectQueueItems).map(({loanCase, media, file, ...job}) => job);
 
 export const findMedia = (phone, caseId, mediaId) =>
   phone.select(selectCaseMedia, caseId).find(({id}) => id === mediaId);
@@ -129,3 +131,13 @@ export const listLocalFiles = phone => phone.controls.fileSystem.list('');
 /** Returns the path of the full file of a photo or document, while the phone has it. */
 export const findLocalFile = (phone, mediaId) =>
   listLocalFiles(phone).find(path => path.includes(`${mediaId}.`));
+
+/** Resolves `{phone, officer, caseId, photoId}` for a visit that is only on the offline phone. */
+export const setUpUnsentVisit = async () => {
+  const context = await setUpAssignedCase();
+  await goOffline(context.phone);
+  return {
+    ...context,
+    photoId: await recordVisit(context.phone, context.caseId),
+  };
+};

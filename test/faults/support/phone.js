@@ -91,7 +91,7 @@ export const createPhone = () => {
         return result;
       }),
     );
-    app = {controls, runtime, killing, reportKill, isRunning: true};
+    app = {services, controls, runtime, killing, reportKill, isRunning: true};
     await control(runtime.start());
     // The network status arrives after the launch, as it can on a phone.
     await advance(0);
@@ -131,6 +131,8 @@ export const createPhone = () => {
     waitUntilIdle,
     subscribeToWrites,
     isRunning: () => app.isRunning,
+    getServices: () => app.services,
+    getTimeMs: () => app.services.clock.getTimeMs(),
     update: state => control(app.controls.update(state)),
     select: (selector, ...args) => selector(phone.store.getState(), ...args),
     restart: state => {

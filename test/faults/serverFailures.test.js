@@ -1,0 +1,231 @@
+import {mkdirSync, rmSync} from 'node:fs';
+import path from 'node:path';
+import {deleteMedia} from '@redux/thunks/media';
+import {retryJobs} from '@redux/thunks/uploads';
+import {waitUntil} from './support/activity';
+import {fetchContent, fetchReport} from './support/backOffice';
+import {UPLOAD} from './support/link';
+import {createGate} from './support/linkFaults';
+import {
+  KIBIBYTE,
+  MINUTE_MS,
+  attachPdf,
+  findLocalFile,
+  goOffline,
+  goOnline,
+  listJobs,
+  setUpVisitedCase,
+} from './support/officer';
+import {
+  calculateSha256,
+  listPartialSizes,
+  listStoredHashes,
+  server,
+} from './support/server';
+
+const FILE_BYTES = 300 * KIBIBYTE;
+
+const selectServerConnections = () =>
+  server
+    .database('pg_stat_activity')
+    .where({applicationName: server.applicationName});
+
+const cutDatabaseConnections = async () => {
+  await selectServerConnections().select(
+    server.database.raw('pg_terminate_backend(pid)'),
+  );
+  await waitUntil(async () => !(await selectServerConnections().first('pid')));
+};
+
+const fetchServedHash = async mediaId =>
+  calculateSha256((await fetchContent(mediaId)).data);
+
+/** Attaches a document, and holds its upload after 100,000 bytes until `gate.open()`. */
+const setUpHeldUpload = async () => {
+  const {phone, caseId} = await setUpVisitedCase();
+  const gate = createGate();
+  phone.link.addFault(UPLOAD, gate.holdAfter(100_000));
+  return {phone, caseId, gate, ...(await attachPdf(phone, caseId, FILE_BYTES))};
+};
+
+/** Runs `fail` when the whole file is on the server's disk, and its transaction is open. */
+const failBeforeCommit = async ({phone, caseId, gate}, fail) => {
+  await server.database.transaction(async transaction => {
+    await transaction('cases').where({id: caseId}).forUpdate();
+    gate.open();
+    await waitUntil(() =>
+      selectServerConnections().where({waitEventType: 'Lock'}).first('pid'),
+    );
+    await fail();
+  });
+  await phone.waitUntilIdle();
+};
+
+describe('SIGKILL of the server', () => {
+  test('an upload in progress resumes from the bytes on disk', async () => {
+    const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+
+    await server.restart();
+    gate.open();
+    await phone.waitUntilIdle();
+
+    const offsets = phone.link.listRequests(UPLOAD).map(({offset}) => offset);
+    expect(offsets).toEqual([0, 100_000]);
+    expect(await fetchServedHash(mediaId)).toBe(sha256);
+  });
+
+  test('the partial file of an upload in progress is not served', async () => {
+    const {mediaId} = await setUpHeldUpload();
+
+    await server.restart();
+
+    expect(listPartialSizes(mediaId)).toEqual([100_000]);
+    expect((await fetchContent(mediaId)).status).toBe(404);
+  });
+
+  test('a file that was on disk but not in the database is stored once', async () => {
+    const upload = await setUpHeldUpload();
+    const {phone, mediaId, sha256} = upload;
+
+    await failBeforeCommit(upload, server.kill);
+    expect(findLocalFile(phone, mediaId)).toBeDefined();
+    await server.restart();
+    await phone.advance(MINUTE_MS);
+
+    expect(listJobs(phone)).toEqual([]);
+    expect(listStoredHashes(mediaId)).toEqual([sha256]);
+  });
+
+  test('a file that was just acknowledged is served afterwards', async () => {
+    const {phone, caseId} = await setUpVisitedCase();
+    phone.link.addFault(UPLOAD, async ({send, track}) => {
+      const response = await send();
+      await track(server.restart());
+      return response;
+    });
+
+    const {mediaId, sha256} = await attachPdf(phone, caseId, FILE_BYTES);
+
+    expect(findLocalFile(phone, mediaId)).toBeUndefined();
+    expect(await fetchServedHash(mediaId)).toBe(sha256);
+  });
+
+  test('a queue of files drains through a kill during each of its uploads', async () => {
+    const {phone, caseId} = await setUpVisitedCase();
+    await goOffline(phone);
+    const documents = [];
+    for (let count = 0; count < 3; count += 1) {
+      documents.push(await attachPdf(phone, caseId, FILE_BYTES));
+    }
+    phone.link.addFault(
+      UPLOAD,
+      async ({request, send, sendPart, track}) => {
+        if (request.offset > 0) {
+          return send();
+        }
+        const {sendRest} = await sendPart(FILE_BYTES - 1);
+        await track(server.restart());
+        return track(sendRest());
+      },
+      Infinity,
+    );
+
+    await goOnline(phone);
+
+    expect(documents.map(({mediaId}) => listStoredHashes(mediaId))).toEqual(
+      documents.map(({sha256}) => [sha256]),
+    );
+  });
+});
+
+describe('cut database connections', () => {
+  test('an upload in progress finishes on a new connection', async () => {
+    const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+
+    await cutDatabaseConnections();
+    gate.open();
+    await phone.waitUntilIdle();
+
+    expect(await fetchServedHash(mediaId)).toBe(sha256);
+  });
+
+  test('an upload whose transaction is cut is not acknowledged', async () => {
+    const upload = await setUpHeldUpload();
+    const {phone, mediaId} = upload;
+
+    await failBeforeCommit(upload, cutDatabaseConnections);
+
+    expect(listJobs(phone)).toMatchObject([
+      {state: 'pending', lastError: 'server_error'},
+    ]);
+    expect(findLocalFile(phone, mediaId)).toBeDefined();
+    expect((await fetchContent(mediaId)).status).toBe(404);
+  });
+
+  test('an upload whose transaction is cut is stored once by its retry', async () => {
+    const upload = await setUpHeldUpload();
+    await failBeforeCommit(upload, cutDatabaseConnections);
+
+    await upload.phone.advance(MINUTE_MS);
+
+    const {history} = await fetchReport(upload.caseId);
+    const uploadEntries = history.filter(
+      ({action, details}) =>
+        action === 'media.uploaded' && details.mediaId === upload.mediaId,
+    );
+    expect(uploadEntries).toHaveLength(1);
+    expect(listStoredHashes(upload.mediaId)).toEqual([upload.sha256]);
+  });
+
+  test('a deleted file is removed even when only the disk had it', async () => {
+    const upload = await setUpHeldUpload();
+    await failBeforeCommit(upload, cutDatabaseConnections);
+
+    await upload.phone.dispatch(deleteMedia(upload.caseId, [upload.mediaId]));
+
+    expect(listStoredHashes(upload.mediaId)).toEqual([]);
+  });
+});
+
+describe('failing disk writes', () => {
+  const setUpFailedWrite = async () => {
+    const {phone, caseId, photoId} = await setUpVisitedCase();
+    await server.restart({fileSizeLimit: 100});
+    return {phone, photoId, ...(await attachPdf(phone, caseId, FILE_BYTES))};
+  };
+
+  afterEach(() => server.restart());
+
+  test('a write that fails partway is not acknowledged or served', async () => {
+    const {phone, mediaId} = await setUpFailedWrite();
+
+    expect(listJobs(phone)).toMatchObject([
+      {state: 'pending', lastError: 'server_error'},
+    ]);
+    expect(findLocalFile(phone, mediaId)).toBeDefined();
+    expect((await fetchContent(mediaId)).status).toBe(404);
+  });
+
+  test('the upload finishes once writes succeed again', async () => {
+    const {phone, mediaId, sha256} = await setUpFailedWrite();
+
+    await server.restart();
+    await phone.advance(MINUTE_MS);
+
+    expect(await fetchServedHash(mediaId)).toBe(sha256);
+  });
+});
+
+test('an upload is not acknowledged when its partial file is removed under it', async () => {
+  const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+  const partialDirectory = path.join(server.mediaDirectory, 'partial');
+  rmSync(partialDirectory, {recursive: true});
+
+  gate.open();
+  await phone.waitUntilIdle();
+  expect(listJobs(phone)).toMatchObject([{lastError: 'server_error'}]);
+
+  mkdirSync(partialDirectory);
+  await phone.dispatch(retryJobs());
+  expect(await fetchServedHash(mediaId)).toBe(sha256);
+});
