@@ -1,7 +1,6 @@
 import {FRAME_DURATION_MS, getAacFrame, muxM4a} from './samples/createM4a.js';
 
-export const CHUNK_DURATION_MS = 10 * 60 * 1000;
-const FLUSH_FRAME_COUNT = 64;
+export const FLUSH_FRAME_COUNT = 64;
 
 const createFileName = timeMs => {
   const timestamp = new Date(timeMs).toISOString().slice(0, 19);
@@ -11,8 +10,11 @@ const createFileName = timeMs => {
 // The native recorder reports no write errors while it rotates files.
 const ignoreWriteError = () => {};
 
-/** Writes 10-minute M4A files. The open file grows, but holds bare frames until it is closed. */
-export const createChunkWriter = ({fileSystem, clock}, directoryPath) => {
+/** Writes M4A files of `chunkDurationMs`. The open file grows, but holds bare frames until it is closed. */
+export const createChunkWriter = (
+  {fileSystem, clock, state},
+  directoryPath,
+) => {
   let chunk;
   let lastWrite = Promise.resolve();
 
@@ -48,7 +50,7 @@ export const createChunkWriter = ({fileSystem, clock}, directoryPath) => {
         flushFrames(chunk);
       }
     }
-    if (chunk.durationMs >= CHUNK_DURATION_MS) {
+    if (chunk.durationMs >= state.get().chunkDurationMs) {
       close();
       open();
     }

@@ -33,6 +33,8 @@ const DEFAULT_STATE = {
   freeBytes: 8 * 1024 ** 3,
   /** Functions that reject, such as 'storage.setMany', 'files.moveIn' or 'recorder.start'. */
   failingOperations: [],
+  /** The length at which the recorder starts a new file. At least 1 s, since file names have whole seconds. */
+  chunkDurationMs: 10 * 60 * 1000,
   isCameraAvailable: true,
   canOpenDocuments: true,
   /** The wall clock minus the real time. */
