@@ -1,5 +1,5 @@
 import {CASE_STATUSES, isCaseOpen} from '@doorstep/domain/caseStatus.js';
-import {getReadScope} from './caseAccess.js';
+import {filterCases} from './caseReports.js';
 
 /** Returns the count of the cases in `query` for each of `values` of `column`. */
 const countByColumn = async (query, column, values) => {
@@ -14,9 +14,10 @@ const countByColumn = async (query, column, values) => {
   ]);
 };
 
-export const countCasesByStatus = ({database}, actor) =>
+/** `filters` are the `officerId` and `search` of `listCases`. */
+export const countCasesByStatus = ({database}, actor, filters) =>
   countByColumn(
-    database('cases').where(getReadScope(actor)),
+    database('cases').modify(filterCases, actor, filters),
     'status',
     CASE_STATUSES,
   );
@@ -25,7 +26,7 @@ export const countCasesByStatus = ({database}, actor) =>
 export const countOpenCases = ({database}, actor, users) =>
   countByColumn(
     database('cases')
-      .where(getReadScope(actor))
+      .modify(filterCases, actor)
       .whereIn('status', CASE_STATUSES.filter(isCaseOpen)),
     'officerId',
     users.map(({id}) => id),

@@ -17,6 +17,19 @@ const SEARCH_COLUMNS = [
 const REVIEW_QUEUE_ORDER = ['forwardedAt', 'dealNumber'];
 const NEWEST_FIRST_ORDER = [{column: 'createdAt', order: 'desc'}, 'dealNumber'];
 
+/** A Knex modifier that keeps the cases that `actor` reads and that match the filters. */
+export const filterCases = (query, actor, {status, officerId, search} = {}) => {
+  query
+    .where(getReadScope(actor))
+    .modify(filterBySearch, SEARCH_COLUMNS, search);
+  if (status) {
+    query.where({status});
+  }
+  if (officerId) {
+    query.where({officerId: toUuidOrNull(officerId)});
+  }
+};
+
 /** Returns a page of cases, each with its `officerName` and `flags`. */
 export const listCases = (
   {database},
@@ -26,16 +39,9 @@ export const listCases = (
   readSnapshot(database, async transaction => {
     const query = transaction('cases')
       .leftJoin('users', 'users.id', 'cases.officerId')
-      .where(getReadScope(actor))
-      .modify(filterBySearch, SEARCH_COLUMNS, search)
+      .modify(filterCases, actor, {status, officerId, search})
       .orderBy(status === 'forwarded' ? REVIEW_QUEUE_ORDER : NEWEST_FIRST_ORDER)
       .select(...CASE_COLUMNS, 'users.name as officerName');
-    if (status) {
-      query.where({status});
-    }
-    if (officerId) {
-      query.where({officerId: toUuidOrNull(officerId)});
-    }
 
     const casePage = await fetchPage(query, {page, pageSize});
     const cases = await attachEvidenceAndFlags(

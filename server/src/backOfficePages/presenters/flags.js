@@ -46,7 +46,7 @@ const FLAG_TEXTS = {
     label: 'Wrong clock',
     title: "The phone's clock was wrong",
     describe: ({clockSkewMs}) =>
-      `has times that may be ${formatDuration(Math.abs(clockSkewMs))} too ${clockSkewMs > 0 ? 'late' : 'early'}.`,
+      `has times from a clock that was off by ${formatDuration(Math.abs(clockSkewMs))}.`,
   },
   interrupted_visit: {
     tone: 'warning',

@@ -335,6 +335,7 @@ dt,
   text-align: center;
 }
 .empty-state p {
+  text-wrap: balance;
   color: var(--muted);
 }
 .empty-state .button {
@@ -532,6 +533,9 @@ legend {
 }
 .full-width {
   grid-column: 1 / -1;
+}
+.double-width {
+  grid-column: span 2;
 }
 .form-card {
   display: grid;
@@ -755,6 +759,11 @@ tbody tr,
   grid-template-columns: auto minmax(0, 1fr);
   gap: 0.75rem;
 }
+.flag-list summary {
+  width: fit-content;
+  color: var(--info);
+  cursor: pointer;
+}
 .facts {
   display: grid;
   grid-template-columns: repeat(4, minmax(0, 1fr));
@@ -778,6 +787,8 @@ tbody tr,
   gap: 0.75rem;
 }
 .diagram {
+  display: block;
+  margin-top: 0.25rem;
   width: 100%;
   overflow: hidden;
   border: 1px solid var(--border);
@@ -872,6 +883,10 @@ tbody tr,
 }
 .swatch.start {
   background: var(--success);
+}
+.swatch.accuracy {
+  background: var(--success);
+  opacity: 0.25;
 }
 .swatch.end {
   border: 2px solid var(--text);
@@ -972,7 +987,7 @@ tbody tr,
   justify-content: center;
   gap: 0.375rem;
   margin-bottom: 0.375rem;
-  aspect-ratio: 4 / 3;
+  aspect-ratio: 1;
   overflow: hidden;
   border-radius: 12px;
   background: var(--neutral-tint);
@@ -1050,6 +1065,9 @@ a.thumbnail {
   background: var(--background);
   font-size: 0.8125rem;
 }
+.history-detail li + li {
+  margin-top: 0.25rem;
+}
 .print-header {
   display: none;
 }
@@ -1087,6 +1105,16 @@ a.thumbnail {
   .sidebar nav .label,
   .case-table .avatar {
     display: none;
+  }
+  .status-tabs a {
+    flex: auto;
+    justify-content: center;
+    gap: 0.25rem;
+    padding-inline: 0.25rem;
+    font-size: 0.8125rem;
+  }
+  .report-header h1 {
+    font-size: 1.125rem;
   }
   .account {
     padding: 0;
@@ -1194,6 +1222,13 @@ a.thumbnail {
   }
   .photo-grid {
     grid-template-columns: repeat(4, 1fr);
+  }
+  .photo-marks {
+    position: static;
+    margin-bottom: 0.25rem;
+  }
+  details::details-content {
+    content-visibility: visible;
   }
   .thumbnail img {
     object-fit: contain;

@@ -1,4 +1,5 @@
 import {setUpAudioPlayer} from './audioPlayer.js';
+import {setUpForms} from './forms.js';
 import {setUpPhotoViewer} from './photoViewer.js';
 import {formatDateTime} from './timeFormat.js';
 
@@ -31,20 +32,4 @@ addListeners('input[type=file]', 'change', ({form, files}) => {
     files[0]?.name ?? 'No file chosen';
 });
 
-// A double click must not send a second request, whose refusal would replace the confirmation.
-forEachElement('form[method=post]', form =>
-  form.addEventListener('submit', event => {
-    if (form.ariaBusy) {
-      event.preventDefault();
-    }
-    form.ariaBusy = 'true';
-  }),
-);
-// The back-forward cache restores a page with its forms still busy.
-window.addEventListener('pageshow', () =>
-  forEachElement('form', form => form.removeAttribute('aria-busy')),
-);
-
-const firstInvalidField = document.querySelector('[aria-invalid=true]');
-firstInvalidField?.closest('dialog')?.showModal();
-firstInvalidField?.focus();
+setUpForms();

@@ -1,5 +1,6 @@
 import {CASE_STATUSES} from '@doorstep/domain/caseStatus.js';
 import {Router} from 'express';
+import {countCasesByStatus} from '../../services/caseCounts.js';
 import {listCases} from '../../services/caseReports.js';
 import {
   buildUrl,
@@ -14,6 +15,17 @@ import {renderPage} from '../rendering.js';
 const QUEUE_PATH = '/office';
 const ALL_CASES_PATH = '/office/cases';
 
+const sumCounts = counts =>
+  Object.values(counts).reduce((sum, count) => sum + count);
+
+/** The first tab, which has no `status`, lists every status. */
+const createStatusTabs = (counts, filters) =>
+  [undefined, ...CASE_STATUSES].map(status => ({
+    status,
+    count: status ? counts[status] : sumCounts(counts),
+    url: buildUrl(ALL_CASES_PATH, {status, ...filters}),
+  }));
+
 export const createCaseListRouter = context => {
   const router = Router();
 
@@ -27,6 +39,11 @@ export const createCaseListRouter = context => {
     const result = await fetchRequestedPage(request, pageRequest =>
       listCases(context, actor, {...filters, status, ...pageRequest}),
     );
+    const {caseCounts} = response.locals.viewer;
+    const isFiltered = Object.values(filters).some(Boolean);
+    const tabCounts = isFiltered
+      ? await countCasesByStatus(context, actor, filters)
+      : caseCounts;
     const statusParameter = isQueue ? {} : {status};
 
     renderPage(response, 'caseList', {
@@ -34,12 +51,10 @@ export const createCaseListRouter = context => {
       path,
       status,
       filters,
-      isFiltered: Object.values(filters).some(Boolean),
+      isFiltered,
+      totalCount: sumCounts(caseCounts),
       clearFiltersUrl: buildUrl(path, statusParameter),
-      statusTabs: [undefined, ...CASE_STATUSES].map(tabStatus => ({
-        status: tabStatus,
-        url: buildUrl(ALL_CASES_PATH, {status: tabStatus, ...filters}),
-      })),
+      statusTabs: createStatusTabs(tabCounts, filters),
       officerOptions: await listOfficerOptions(context, actor),
       cases: result.items.map(loanCase => ({
         ...loanCase,

@@ -108,7 +108,7 @@ export const createSignInRouter = context => {
       response.redirect(303, returnPath);
     } catch (error) {
       const form = createSingleFieldForm(response, error, 'code');
-      renderCodePage(request, response, {form});
+      renderCodePage(request, response, {form: {...form, values: {}}});
     }
   });
 
