@@ -82,6 +82,10 @@ export const assignCase = async ({database}, actor, caseId, input) => {
       throw errors.invalidStatus(loanCase.status);
     }
     const officers = await getActiveOfficers(transaction, actor, [officerId]);
+    await advanceSyncSequences(transaction, [
+      loanCase,
+      {...loanCase, officerId},
+    ]);
     return recordCaseChange(transaction, actor, loanCase, {
       action: 'case.reassigned',
       details: {

@@ -61,22 +61,17 @@ const assertMediaAllowed = ({status}) => {
   }
 };
 
-const insertMedia = async (transaction, officer, input) => {
-  const {sessionId, caseId} = input;
+const assertSessionInCase = async (transaction, {sessionId, caseId}) => {
   if (
     sessionId &&
     !(await transaction('sessions').where({id: sessionId, caseId}).first('id'))
   ) {
     throw errors.notFound('Session');
   }
-  await transaction('media').insert({
-    ...pickDefined(input, MEDIA_FIELDS),
-    officerId: officer.id,
-  });
 };
 
-/** Returns the stored row for `file`, after inserting it and its media record where they are new. */
-const findOrInsertFile = async (transaction, officer, input, file) => {
+/** Inserts `file`, with its media record when that is new. For a repeat, returns the stored row. */
+const insertFileOnce = async (transaction, officer, input, file) => {
   const loanCase = await lockCaseForOfficer(transaction, officer, input.caseId);
   const storedRows = await transaction('media')
     .join('mediaFiles', 'mediaFiles.mediaId', 'media.id')
@@ -102,11 +97,9 @@ const findOrInsertFile = async (transaction, officer, input, file) => {
     return storedFile;
   }
 
-  if (!storedMedia) {
-    await insertMedia(transaction, officer, input);
-  }
+  await assertSessionInCase(transaction, input);
   assertMediaAllowed(loanCase);
-  await transaction('mediaFiles').insert(file);
+  const media = {...pickDefined(input, MEDIA_FIELDS), officerId: officer.id};
   await recordCaseChange(transaction, officer, loanCase, {
     action: 'media.registered',
     details: {
@@ -114,19 +107,22 @@ const findOrInsertFile = async (transaction, officer, input, file) => {
       chunkIndex: file.chunkIndex,
       kind: input.kind,
     },
+    writes: [
+      ...(storedMedia ? [] : [transaction('media').insert(media)]),
+      transaction('mediaFiles').insert(file),
+    ],
   });
-  return file;
+  return null;
 };
 
 /** Registers one file of a media record. A repeat returns the upload's progress. */
 export const registerMedia = async ({database, mediaStore}, officer, input) => {
-  const parsedFile = parseFile(input);
-  const file = await runTransaction(database, transaction =>
-    findOrInsertFile(transaction, officer, input, parsedFile),
+  const file = parseFile(input);
+  const storedFile = await runTransaction(database, transaction =>
+    insertFileOnce(transaction, officer, input, file),
   );
-  return {
-    id: file.mediaId,
-    chunkIndex: file.chunkIndex,
-    ...(await getUploadProgress(mediaStore, file)),
-  };
+  const progress = storedFile
+    ? await getUploadProgress(mediaStore, storedFile)
+    : {remoteKey: null, receivedBytes: 0};
+  return {id: file.mediaId, chunkIndex: file.chunkIndex, ...progress};
 };

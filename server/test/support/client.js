@@ -11,10 +11,8 @@ export const createClient = (urls, token) => {
   let requestCount = 0;
   const createMethod = method => (path, body) => {
     const url = urls[requestCount++ % urls.length];
-    const request = supertest(url)
-      [method](path)
-      .set(PROXY_HEADERS)
-      .expect(assertMatchesOpenApi);
+    const request = supertest(url)[method](path);
+    request.set(PROXY_HEADERS).expect(assertMatchesOpenApi);
     return (token ? request.auth(token, {type: 'bearer'}) : request).send(body);
   };
   const methods = ['get', 'head', 'post', 'put', 'patch', 'delete'];
