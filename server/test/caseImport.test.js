@@ -90,6 +90,7 @@ test.each([
   {loanAmount: '1\u00a0200\u00a0000,00'},
   {loanAmount: '1.200000E+06'},
   {ratePct: '12.00%'},
+  {expectedLat: '１２．９４５'},
   {borrowerPhone: '(+91) 98450 12345'},
   {borrowerPhone: "'+919845012345"},
 ])('reads %j like the clean value', async fields => {

@@ -3,32 +3,32 @@ import {renderPage} from './rendering.js';
 import {CSRF_ERROR_CODE} from './security.js';
 
 const EXPIRED_FORM_STATE = {
-  icon: 'mdiTimerSandComplete',
+  icon: 'timer-sand-complete',
   title: 'This form has expired',
   text: 'Nothing was changed. Go back, reload the page and send it again.',
 };
 
 const STATES_BY_STATUS = {
   403: {
-    icon: 'mdiShieldLockOutline',
+    icon: 'shield-lock-outline',
     title: 'Only administrators can do this',
     text: 'Your account reviews cases. Ask an administrator to make the change for you.',
   },
   404: {
-    icon: 'mdiFileSearchOutline',
+    icon: 'file-search-outline',
     title: "We couldn't find that",
     text: 'The link may be incomplete, or it may belong to another organization.',
   },
 };
 
 const BAD_REQUEST_STATE = {
-  icon: 'mdiAlertCircleOutline',
+  icon: 'alert-circle-outline',
   title: "We couldn't read that request",
   text: 'Nothing was changed. Go back, check what you entered and try again.',
 };
 
 const SERVER_ERROR_STATE = {
-  icon: 'mdiCloudAlertOutline',
+  icon: 'cloud-alert-outline',
   title: 'Something went wrong on our side',
   text: 'Try again in a moment. If it keeps happening, tell whoever runs Doorstep for you.',
 };

@@ -1,8 +1,8 @@
 import {fileURLToPath} from 'node:url';
-import * as ICON_PATHS from '@mdi/js';
 import {Eta} from 'eta';
 import {ApiError} from '../errors.js';
 import {flashCookie} from './cookies.js';
+import {getIconPath} from './icons.js';
 import {createFormatters} from './presenters/formatters.js';
 import * as labels from './presenters/labels.js';
 
@@ -17,13 +17,6 @@ const eta = new Eta({
     const {format, labels, props} = it;
     const renderPartial = (name, props) => include('/partials/' + name, {props});`,
 });
-
-const getIconPath = name => {
-  if (!ICON_PATHS[name]) {
-    throw new Error(`@mdi/js has no icon named ${name}`);
-  }
-  return ICON_PATHS[name];
-};
 
 const takeFlash = response => {
   const message = flashCookie.read(response.req);

@@ -17,6 +17,11 @@ import {STAFF_ROLES} from './actors.js';
 
 const MAX_NUMBER_LENGTH = 40;
 
+/** Unlike `String`, this never writes an exponent. */
+const PLAIN_NUMBER_FORMAT = new Intl.NumberFormat('en-US', {
+  maximumFractionDigits: 20,
+});
+
 export const createTextRule = maxLength => ({
   parse: value => {
     const text = String(value)
@@ -32,7 +37,7 @@ export const createNumberRule = ({isValid, convert = String, message}) => ({
   parse: value => {
     const text =
       typeof value === 'number'
-        ? value.toLocaleString('en-US', {maximumFractionDigits: 20})
+        ? PLAIN_NUMBER_FORMAT.format(value)
         : String(value);
     const decimal =
       text.length <= MAX_NUMBER_LENGTH ? parseDecimal(text, '.') : null;

@@ -9,14 +9,14 @@ const describeStartDistance = ({distanceM}) =>
 const FLAG_TEXTS = {
   mocked_location: {
     tone: 'danger',
-    icon: 'mdiCrosshairsOff',
+    icon: 'crosshairs-off',
     label: 'Fake location',
     title: 'A location app supplied the position',
     describe: () => 'has a simulated position, which proves nothing.',
   },
   duplicate_file: {
     tone: 'danger',
-    icon: 'mdiContentCopy',
+    icon: 'content-copy',
     label: 'Reused file',
     title: 'The same file is in another case',
     describe: () => 'is identical to a file in',
@@ -29,7 +29,7 @@ const FLAG_TEXTS = {
   },
   photo_far: {
     tone: 'danger',
-    icon: 'mdiImageMarkerOutline',
+    icon: 'image-marker-outline',
     label: 'Distant photo',
     title: 'Photos were added far from the expected place',
     describe: ({distanceM}) => `was added ${formatDistance(distanceM)} away.`,
@@ -42,7 +42,7 @@ const FLAG_TEXTS = {
   },
   clock_skew: {
     tone: 'warning',
-    icon: 'mdiClockAlertOutline',
+    icon: 'clock-alert-outline',
     label: 'Wrong clock',
     title: "The phone's clock was wrong",
     describe: ({clockSkewMs}) =>
@@ -50,14 +50,14 @@ const FLAG_TEXTS = {
   },
   interrupted_visit: {
     tone: 'warning',
-    icon: 'mdiCellphoneOff',
+    icon: 'cellphone-off',
     label: 'Interrupted',
     title: 'The visit was interrupted',
     describe: () => 'stopped before the officer ended it.',
   },
   poor_accuracy: {
     tone: 'warning',
-    icon: 'mdiCrosshairsQuestion',
+    icon: 'crosshairs-question',
     label: 'Weak GPS',
     title: 'The position is imprecise',
     describe: ({accuracyM}) =>
@@ -65,7 +65,7 @@ const FLAG_TEXTS = {
   },
   audio_gaps: {
     tone: 'warning',
-    icon: 'mdiMicrophoneOff',
+    icon: 'microphone-off',
     label: 'Audio gaps',
     title: 'Part of the conversation was not recorded',
     describe: ({gapCount, gapDurationMs}) =>
@@ -73,7 +73,7 @@ const FLAG_TEXTS = {
   },
   gallery_source: {
     tone: 'warning',
-    icon: 'mdiImageMultipleOutline',
+    icon: 'image-multiple-outline',
     label: 'Gallery photo',
     title: "Photos came from the phone's gallery",
     describe: () => 'may have been taken at another time or place.',
@@ -92,9 +92,11 @@ export const summarizeFlags = flags => {
 export const explainFlags = (flags, subjectsById) =>
   summarizeFlags(flags).map(group => ({
     ...group,
-    sentences: group.flags.map(flag => ({
-      subject: subjectsById.get(flag.mediaId ?? flag.sessionId),
-      text: group.describe(flag),
-      otherCases: flag.otherCases ?? [],
-    })),
+    sentences: group.flags
+      .map(flag => ({
+        subject: subjectsById.get(flag.mediaId ?? flag.sessionId),
+        text: group.describe(flag),
+        otherCases: flag.otherCases ?? [],
+      }))
+      .sort((a, b) => (a.subject.number ?? 0) - (b.subject.number ?? 0)),
   }));

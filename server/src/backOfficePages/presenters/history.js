@@ -8,47 +8,47 @@ const MEDIA_NOUNS = {
 
 const DESCRIBERS_BY_ACTION = {
   'case.created': ({officerName}) => ({
-    icon: 'mdiClipboardTextOutline',
+    icon: 'clipboard-text-outline',
     title: `Assigned to ${officerName}`,
   }),
   'case.reassigned': ({officerName}) => ({
-    icon: 'mdiAccountSwitchOutline',
+    icon: 'account-switch-outline',
     title: `Reassigned to ${officerName}`,
   }),
   'case.edited': ({changes}) => ({
-    icon: 'mdiPencilOutline',
+    icon: 'pencil-outline',
     title: 'Details changed',
     changes,
   }),
-  'session.started': () => ({icon: 'mdiPlayOutline', title: 'Visit started'}),
-  'session.ended': () => ({icon: 'mdiStop', title: 'Visit ended'}),
+  'session.started': () => ({icon: 'play-outline', title: 'Visit started'}),
+  'session.ended': () => ({icon: 'stop', title: 'Visit ended'}),
   'session.recorded': () => ({
-    icon: 'mdiMapMarkerOutline',
+    icon: 'map-marker-outline',
     title: 'Visit received',
   }),
   'media.uploaded': (_details, repeatCount) => ({
-    icon: 'mdiCloudUploadOutline',
+    icon: 'cloud-upload-outline',
     title: `${formatCount(repeatCount, 'file')} uploaded`,
   }),
   'media.deleted': ({kind}) => ({
-    icon: 'mdiDeleteOutline',
+    icon: 'delete-outline',
     tone: 'danger',
     title: `Deleted ${MEDIA_NOUNS[kind]}`,
   }),
-  'case.completed': () => ({icon: 'mdiCheck', title: 'Completed'}),
+  'case.completed': () => ({icon: 'check', title: 'Completed'}),
   'case.forwarded': () => ({
-    icon: 'mdiSendCheckOutline',
+    icon: 'send-check-outline',
     tone: 'info',
     title: 'Forwarded to the committee',
   }),
   'case.returned': ({notes}) => ({
-    icon: 'mdiBackupRestore',
+    icon: 'backup-restore',
     tone: 'warning',
     title: 'Returned for rework',
     notes,
   }),
   'case.accepted': () => ({
-    icon: 'mdiCheckDecagramOutline',
+    icon: 'check-decagram-outline',
     tone: 'success',
     title: 'Accepted',
   }),

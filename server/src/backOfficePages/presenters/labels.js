@@ -2,16 +2,16 @@ export const STATUS_CHIPS = {
   assigned: {
     label: 'Assigned',
     tone: 'neutral',
-    icon: 'mdiClipboardTextOutline',
+    icon: 'clipboard-text-outline',
   },
-  in_progress: {label: 'In progress', tone: 'info', icon: 'mdiProgressClock'},
-  completed: {label: 'Completed', tone: 'success', icon: 'mdiCheck'},
-  forwarded: {label: 'Forwarded', tone: 'info', icon: 'mdiSendCheckOutline'},
-  rework: {label: 'Rework', tone: 'warning', icon: 'mdiBackupRestore'},
+  in_progress: {label: 'In progress', tone: 'info', icon: 'progress-clock'},
+  completed: {label: 'Completed', tone: 'success', icon: 'check'},
+  forwarded: {label: 'Forwarded', tone: 'info', icon: 'send-check-outline'},
+  rework: {label: 'Rework', tone: 'warning', icon: 'backup-restore'},
   accepted: {
     label: 'Accepted',
     tone: 'success',
-    icon: 'mdiCheckDecagramOutline',
+    icon: 'check-decagram-outline',
   },
 };
 
@@ -19,17 +19,17 @@ export const LOCATION_CHECK_CHIPS = {
   pass: {
     label: 'At the expected place',
     tone: 'success',
-    icon: 'mdiMapMarkerCheckOutline',
+    icon: 'map-marker-check-outline',
   },
   warn: {
     label: 'Near the expected place',
     tone: 'warning',
-    icon: 'mdiMapMarkerAlertOutline',
+    icon: 'map-marker-alert-outline',
   },
   fail: {
     label: 'Far from the expected place',
     tone: 'danger',
-    icon: 'mdiMapMarkerRemoveOutline',
+    icon: 'map-marker-remove-outline',
   },
 };
 

@@ -329,7 +329,7 @@ dt,
   display: grid;
   justify-items: center;
   gap: 0.375rem;
-  max-width: 26rem;
+  max-width: 30rem;
   margin: auto;
   padding: 3rem 1rem;
   text-align: center;
@@ -1149,6 +1149,13 @@ a.thumbnail {
 @page {
   size: A4;
   margin: 14mm 14mm 16mm;
+  @bottom-left {
+    content: var(--page-title);
+    color: #5b6470;
+    font:
+      8pt Nunito,
+      sans-serif;
+  }
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
     color: #5b6470;
@@ -1216,9 +1223,23 @@ a.thumbnail {
     outline: 0;
   }
   .keep-together,
+  .diagrams,
+  .facts,
+  .recording,
   .flag-list li,
   .notice {
     break-inside: avoid;
+  }
+  .recording .stack > * {
+    margin-top: 0;
+  }
+  .diagrams {
+    grid-template-columns: 42% 42% auto;
+  }
+  .legend {
+    flex-direction: column;
+    grid-column: auto;
+    padding-top: 1.25rem;
   }
   .photo-grid {
     grid-template-columns: repeat(4, 1fr);
@@ -1236,6 +1257,7 @@ a.thumbnail {
   .timeline > li:not(:last-child) {
     padding-bottom: 0.5rem;
   }
+  .spread,
   h2,
   h3 {
     break-after: avoid;

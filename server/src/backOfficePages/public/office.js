@@ -33,3 +33,9 @@ addListeners('input[type=file]', 'change', ({form, files}) => {
 });
 
 setUpForms();
+
+// The stylesheet prints this in each page's footer.
+document.documentElement.style.setProperty(
+  '--page-title',
+  `"${CSS.escape(document.title)}"`,
+);

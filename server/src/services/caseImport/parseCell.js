@@ -73,7 +73,10 @@ const parseNumber = (text, rule, thousandsSeparator) => {
   }
 
   const readings = [
-    ...new Set([parseDecimal(text, '.'), parseDecimal(text, ',')]),
+    // NFKC turns full-width separators into plain ones.
+    ...new Set(
+      ['.', ','].map(mark => parseDecimal(text.normalize('NFKC'), mark)),
+    ),
   ].filter(decimal => decimal !== null && rule.parse(decimal) !== null);
   if (readings.length < 2) {
     return applyRule(rule, readings[0] ?? text, text);
