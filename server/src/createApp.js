@@ -66,6 +66,7 @@ export const createApp = ({
   app.use(
     OpenApiValidator.middleware({
       apiSpec: OPENAPI_PATH,
+      // The middleware above authenticates, before a body is read.
       validateSecurity: false,
       fileUploader: false,
     }),
