@@ -142,9 +142,10 @@ describe('forwarding', () => {
 
   test('is refused when the server lacks an audio chunk', async () => {
     const {phone, caseId} = await setUpCompletedCase();
+    await phone.update({chunkDurationMs: 5000});
     phone.link.addFault(REGISTER, acknowledgeFalsely);
     await phone.dispatch(startVisit(caseId));
-    await phone.advance(10.5 * MINUTE_MS);
+    await phone.advance(8000);
     await phone.dispatch(endVisit());
 
     await phone.dispatch(forwardCase(caseId));

@@ -174,10 +174,10 @@ describe('removing a job from the queue', () => {
   });
 
   test('is refused for a chunk of the recording that is still running', async () => {
-    const {phone, caseId} = await setUpAssignedCase();
+    const {phone, caseId} = await setUpAssignedCase({chunkDurationMs: 5000});
     phone.link.addFault(UPLOAD, respondWith(422, {code: 'hash_mismatch'}));
     await phone.dispatch(startVisit(caseId));
-    await phone.advance(10.5 * MINUTE_MS);
+    await phone.advance(8000);
 
     await expect(
       phone.dispatch(discardJob(listJobs(phone)[0].id)),

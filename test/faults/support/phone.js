@@ -56,6 +56,7 @@ export const createPhone = () => {
   const activity = createActivity();
   const {waitUntilIdle} = activity;
   const link = createLink(activity);
+  const stateListeners = new Set();
   const writeListeners = new Set();
   let app = null;
 
@@ -91,6 +92,9 @@ export const createPhone = () => {
         return result;
       }),
     );
+    runtime.store.subscribe(() =>
+      stateListeners.forEach(listener => listener(runtime.store.getState())),
+    );
     app = {services, controls, runtime, killing, reportKill, isRunning: true};
     await control(runtime.start());
     // The network status arrives after the launch, as it can on a phone.
@@ -123,13 +127,14 @@ export const createPhone = () => {
 
   const phone = {
     link,
-    backing,
     launch,
     kill,
     advance,
     dispatch,
     waitUntilIdle,
     subscribeToWrites,
+    /** Calls `listener(state)` on each change, across restarts. */
+    subscribeToState: listener => stateListeners.add(listener),
     isRunning: () => app.isRunning,
     getServices: () => app.services,
     getTimeMs: () => app.services.clock.getTimeMs(),
