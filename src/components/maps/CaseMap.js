@@ -10,7 +10,7 @@ import {selectConfig, selectIsOffline} from '@redux/selectors/app';
 
 import LocationDiagram from './LocationDiagram';
 
-const HEIGHT = 136;
+const HEIGHT = 144;
 
 /** The case's expected place, and a `position` in the colour of its `locationCheck`. */
 const CaseMap = ({

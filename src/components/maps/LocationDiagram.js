@@ -11,7 +11,8 @@ import {formatCoordinates} from '@utils/formatCoordinates';
 /** Wider than any screen, so that the drawing is cropped and never scaled. */
 const CANVAS_WIDTH = 1400;
 const CONTENT_WIDTH = 220;
-const VERTICAL_PADDING = 20;
+const VERTICAL_PADDING = 18;
+const CAPTION_HEIGHT = 14;
 const GRID_STEP = 25;
 const PIN_PATH =
   'M0 2C-3-2-9-8-9-14a9 9 0 0 1 18 0C9-8 3-2 0 2zM0-17.5a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z';
@@ -30,11 +31,12 @@ const calculateLayout = ({eastM, northM}, radiusM, height) => {
   const northEdgeM = Math.max(radiusM, northM);
   const scale = Math.min(
     CONTENT_WIDTH / (eastEdgeM - westEdgeM),
-    (height - 2 * VERTICAL_PADDING) / (northEdgeM - southEdgeM),
+    (height - 2 * VERTICAL_PADDING - CAPTION_HEIGHT) /
+      (northEdgeM - southEdgeM),
   );
   return {
     pinX: (-(westEdgeM + eastEdgeM) / 2) * scale,
-    pinY: ((southEdgeM + northEdgeM) / 2) * scale,
+    pinY: ((southEdgeM + northEdgeM) * scale - CAPTION_HEIGHT) / 2,
     radius: radiusM * scale,
     offsetX: eastM * scale,
     offsetY: -northM * scale,

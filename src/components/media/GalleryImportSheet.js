@@ -4,18 +4,20 @@ import {useTranslation} from 'react-i18next';
 import AppText from '@components/base/AppText';
 import Button from '@components/buttons/Button';
 import ErrorNotice from '@components/feedback/ErrorNotice';
-import Notice from '@components/feedback/Notice';
-import ProgressBar from '@components/feedback/ProgressBar';
 import PermissionSheet from '@components/permissions/PermissionSheet';
 import {useGalleryImport} from '@hooks/media/useGalleryImport';
 import {useGeotagPermission} from '@hooks/media/useGeotagPermission';
 
+import GalleryImportStatus from './GalleryImportStatus';
 import GeotagStatus from './GeotagStatus';
 import PhotoTagFields from './PhotoTagFields';
 
 const DEFAULT_TAGS = {section: 'business', collateral: false};
 
-/** The picker opens above this sheet, since iOS cannot present it while a sheet closes. */
+/**
+ * The picker opens above this sheet, and only the officer closes the sheet afterwards:
+ * iOS can neither present nor dismiss a Modal while the picker is still closing.
+ */
 const GalleryImportSheet = ({
   caseId,
   sessionId,
@@ -28,42 +30,30 @@ const GalleryImportSheet = ({
   const {importPhotos, isImporting, progress, error} = useGalleryImport({
     caseId,
     sessionId,
-    onImported: onClose,
   });
-  const isSaving = isImporting && progress !== null;
-  const closeUnlessImporting = () => !isImporting && onClose();
+  const hasResult = progress !== null && !isImporting;
+  const chooseLabel = t(
+    hasResult ? 'media.gallery.chooseMore' : 'media.gallery.choose',
+  );
 
   const footer = (
     <>
-      {isSaving && (
-        <ProgressBar
-          label={t('media.gallery.title')}
-          progress={
-            (progress.savedCount + progress.failedCount) / progress.totalCount
-          }
-        />
-      )}
-      {error && progress && (
-        <Notice
-          tone="warning"
-          icon="alert-outline"
-          message={t('media.gallery.partlyAdded', progress)}
-        />
-      )}
+      {progress && <GalleryImportStatus progress={progress} />}
       <ErrorNotice error={error} />
       <Button
         label={
-          isSaving
+          progress && isImporting
             ? t('media.gallery.adding', {count: progress.totalCount})
-            : t('media.gallery.choose')
+            : chooseLabel
         }
         icon="image-multiple-outline"
+        variant={hasResult ? 'secondary' : 'primary'}
         isLoading={isImporting}
         onPress={() => importPhotos(tags)}
       />
       <Button
-        label={t(error ? 'common.close' : 'common.cancel')}
-        variant="neutral"
+        label={t(hasResult ? 'common.done' : 'common.cancel')}
+        variant={hasResult ? 'primary' : 'neutral'}
         isDisabled={isImporting}
         onPress={onClose}
       />
@@ -75,7 +65,7 @@ const GalleryImportSheet = ({
       permissions={permissions}
       title={t('media.gallery.title')}
       footer={footer}
-      onClose={closeUnlessImporting}>
+      onClose={() => !isImporting && onClose()}>
       <AppText color="textMuted">{t('media.gallery.message')}</AppText>
       <PhotoTagFields tags={tags} onChange={setTags} />
       <GeotagStatus />

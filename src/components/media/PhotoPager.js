@@ -52,7 +52,7 @@ const PhotoPager = ({ref, photos, index, onIndexChange}) => {
         setSize({width: layout.width, height: layout.height})
       }>
       <Gallery
-        // Its gestures keep the item count of their first render.
+        // Gallery keeps its own index, which a deletion can put out of range.
         key={photos.length}
         ref={ref}
         data={photos}

@@ -16,7 +16,8 @@ import PhotoGrid from './PhotoGrid';
 const PhotosCard = ({photos, sessionId, importSession, action}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const [isImporting, setIsImporting] = useState(false);
+  // The sheet stays open when its first photo makes the parent withdraw `importSession`.
+  const [sheetSession, setSheetSession] = useState(null);
   return (
     <SectionCard title={t('media.photos')} action={action}>
       {photos.length === 0 && (
@@ -35,14 +36,14 @@ const PhotosCard = ({photos, sessionId, importSession, action}) => {
           label={t('media.gallery.title')}
           icon="image-multiple-outline"
           variant="secondary"
-          onPress={() => setIsImporting(true)}
+          onPress={() => setSheetSession(importSession)}
         />
       )}
-      {isImporting && importSession && (
+      {sheetSession && (
         <GalleryImportSheet
-          caseId={importSession.caseId}
-          sessionId={importSession.id}
-          onClose={() => setIsImporting(false)}
+          caseId={sheetSession.caseId}
+          sessionId={sheetSession.id}
+          onClose={() => setSheetSession(null)}
         />
       )}
     </SectionCard>

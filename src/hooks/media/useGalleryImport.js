@@ -1,9 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {useSheetAction} from '@hooks/useSheetAction';
 import {useServices} from '@providers/ServicesProvider';
-import {showToast} from '@utils/toasts';
 
 import {useSavePhoto} from './useSavePhoto';
 
@@ -11,8 +9,7 @@ import {useSavePhoto} from './useSavePhoto';
  * `importPhotos(tags)` opens the picker and saves each image, continuing after a failure.
  * `progress` is `{totalCount, savedCount, failedCount}`, or null before the first image.
  */
-export const useGalleryImport = ({caseId, sessionId, onImported}) => {
-  const {t} = useTranslation();
+export const useGalleryImport = ({caseId, sessionId}) => {
   const {pickers} = useServices();
   const savePhoto = useSavePhoto();
   const [progress, setProgress] = useState(null);
@@ -53,8 +50,6 @@ export const useGalleryImport = ({caseId, sessionId, onImported}) => {
     if (errors.length > 0) {
       throw errors[0];
     }
-    onImported();
-    showToast(t('media.gallery.added', {count: savedCount}));
   });
 
   return {importPhotos, isImporting, progress, error};

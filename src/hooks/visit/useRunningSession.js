@@ -5,7 +5,20 @@ import {useSelector} from 'react-redux';
 import {SCREENS} from '@constants/screens';
 import {selectRunningSession} from '@redux/selectors/visit';
 
-/** For a screen that needs a running visit. Once it ends, returns null and opens its case. */
+/** Removes only the current screen, so that an unsaved form below it survives. */
+const leaveScreen = (navigation, caseId) => {
+  const {name, params} = navigation.getState().routes.at(-2);
+  const leadsToCase =
+    name === SCREENS.visit ||
+    (name === SCREENS.caseDetail && params.caseId === caseId);
+  if (leadsToCase) {
+    navigation.goBack();
+  } else {
+    navigation.replace(SCREENS.caseDetail, {caseId});
+  }
+};
+
+/** For a screen that needs a running visit. Once it ends, returns null and leads to its case. */
 export const useRunningSession = () => {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -15,7 +28,7 @@ export const useRunningSession = () => {
 
   useEffect(() => {
     if (shouldLeave) {
-      navigation.popTo(SCREENS.caseDetail, {caseId});
+      leaveScreen(navigation, caseId);
     }
   }, [caseId, navigation, shouldLeave]);
 

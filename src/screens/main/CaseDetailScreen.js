@@ -8,6 +8,7 @@ import CompletionChecklist from '@components/caseDetail/CompletionChecklist';
 import ExpectedLocationCard from '@components/caseDetail/ExpectedLocationCard';
 import LoanCard from '@components/caseDetail/LoanCard';
 import LockNotice from '@components/caseDetail/LockNotice';
+import ReviewerNotes from '@components/caseDetail/ReviewerNotes';
 import CaseStatusChip from '@components/chips/CaseStatusChip';
 import Notice from '@components/feedback/Notice';
 import OfflineBanner from '@components/feedback/OfflineBanner';
@@ -63,15 +64,8 @@ const CaseDetailScreen = ({loanCase, navigation, route}) => {
       <OfflineBanner />
       <InterruptedVisitNotice caseId={caseId} />
       <LockNotice caseId={caseId} />
-      {isEditable && reworkNotes && (
-        <Notice
-          tone="warning"
-          icon="message-alert-outline"
-          title={t('caseDetail.reviewerNotes')}
-          message={reworkNotes}
-        />
-      )}
-      {isEditable && status === 'in_progress' && (
+      {isEditable && <ReviewerNotes notes={reworkNotes} />}
+      {hasActions && status === 'in_progress' && (
         <CompletionChecklist caseId={caseId} />
       )}
       <ExpectedLocationCard loanCase={loanCase} />

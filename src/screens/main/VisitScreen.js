@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 
 import AppText from '@components/base/AppText';
 import Button from '@components/buttons/Button';
+import ReviewerNotes from '@components/caseDetail/ReviewerNotes';
 import Notice from '@components/feedback/Notice';
 import ScreenHeader from '@components/headers/ScreenHeader';
 import Columns from '@components/layout/Columns';
@@ -67,6 +68,7 @@ const RunningVisit = ({session}) => {
         />
       )}
       <LocationResult session={session} />
+      <ReviewerNotes notes={loanCase.reworkNotes} />
       <AppText role="heading" variant="cardTitle" style={tw`mt-1`}>
         {t('visit.takePhoto')}
       </AppText>

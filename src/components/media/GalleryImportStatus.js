@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+
+import Notice from '@components/feedback/Notice';
+import ProgressBar from '@components/feedback/ProgressBar';
+
+/** The running or finished `progress` of `useGalleryImport`. */
+const GalleryImportStatus = ({progress}) => {
+  const {t} = useTranslation();
+  const {totalCount, savedCount, failedCount} = progress;
+  if (savedCount + failedCount < totalCount) {
+    return (
+      <ProgressBar
+        label={t('media.gallery.title')}
+        progress={(savedCount + failedCount) / totalCount}
+      />
+    );
+  }
+  return failedCount > 0 ? (
+    <Notice
+      tone="warning"
+      icon="alert-outline"
+      message={t('media.gallery.partlyAdded', progress)}
+    />
+  ) : (
+    <Notice
+      tone="success"
+      icon="check-circle-outline"
+      message={t('media.gallery.added', {count: savedCount})}
+    />
+  );
+};
+
+export default GalleryImportStatus;
