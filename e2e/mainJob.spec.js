@@ -20,7 +20,8 @@ import {
   listUploadedFiles,
 } from './support/serverData.js';
 
-const MINUTE_MS = 60_000;
+// Short chunks exercise the rotation without simulating 10 minutes.
+const CHUNK_DURATION_MS = 120_000;
 
 const listAllUploadedFiles = async server =>
   (
@@ -44,8 +45,11 @@ test('an offline visit survives a relaunch, uploads intact and is forwarded', as
     await openCase(page, 'Meera Tailoring Works');
   });
 
-  await test.step('run a 12-minute visit with no signal', async () => {
-    await device.update({isConnected: false});
+  await test.step('run a visit with no signal', async () => {
+    await device.update({
+      isConnected: false,
+      chunkDurationMs: CHUNK_DURATION_MS,
+    });
     await startVisit({page, device}, loanCase, 150);
     await takePhotos(page, {section: 'Business', count: 2});
     await takePhotos(page, {section: 'Mortgage', isCollateral: true});
@@ -54,7 +58,7 @@ test('an offline visit survives a relaunch, uploads intact and is forwarded', as
     await fillField(page, 'Title', 'Shop lease');
     await pressButton(page, 'Attach');
     await expect(getVisibleText(page, 'Document attached.')).toBeVisible();
-    await device.advance(12 * MINUTE_MS);
+    await device.advance(CHUNK_DURATION_MS);
     await endVisit(page, 'Six machines, all in use.');
   });
 
@@ -97,7 +101,7 @@ test('an offline visit survives a relaunch, uploads intact and is forwarded', as
       },
     ]);
     expect(files).toMatchObject([
-      {kind: 'audio', mime: 'audio/mp4', chunkIndex: 0, durationMs: 600_000},
+      {kind: 'audio', mime: 'audio/mp4', chunkIndex: 0, durationMs: 120_000},
       {kind: 'audio', mime: 'audio/mp4', chunkIndex: 1},
       {kind: 'photo', section: 'business', collateral: false},
       {kind: 'photo', section: 'business', collateral: false},

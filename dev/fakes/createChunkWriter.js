@@ -1,6 +1,6 @@
 import {FRAME_DURATION_MS, getAacFrame, muxM4a} from './samples/createM4a.js';
 
-export const FLUSH_FRAME_COUNT = 64;
+const FLUSH_FRAME_COUNT = 64;
 
 const createFileName = timeMs => {
   const timestamp = new Date(timeMs).toISOString().slice(0, 19);

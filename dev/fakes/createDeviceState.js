@@ -1,5 +1,7 @@
 const STATE_KEY = 'deviceState';
 
+export const CHUNK_DURATION_MS = 10 * 60 * 1000;
+
 const ALL_GRANTED = {
   location: 'granted',
   microphone: 'granted',
@@ -34,7 +36,7 @@ const DEFAULT_STATE = {
   /** Functions that reject, such as 'storage.setMany', 'files.moveIn' or 'recorder.start'. */
   failingOperations: [],
   /** The length at which the recorder starts a new file. At least 1 s, since file names have whole seconds. */
-  chunkDurationMs: 10 * 60 * 1000,
+  chunkDurationMs: CHUNK_DURATION_MS,
   isCameraAvailable: true,
   canOpenDocuments: true,
   /** The wall clock minus the real time. */

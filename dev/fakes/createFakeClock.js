@@ -22,8 +22,9 @@ export const createFakeClock = ({state, waitForPendingWork}) => {
     timer.handle = setTimeout(() => runTimer(timer), delayMs);
   };
 
-  const setTimer = (callback, delayMs) => {
-    const timer = {callback, dueMs: getMonotonicMs() + delayMs};
+  /** `advance` does not wait after an `isBatched` timer, so React renders once for the batch. */
+  const setTimer = (callback, delayMs, {isBatched = false} = {}) => {
+    const timer = {callback, isBatched, dueMs: getMonotonicMs() + delayMs};
     if (!isStopped) {
       timers.add(timer);
       scheduleTimer(timer);
@@ -55,8 +56,11 @@ export const createFakeClock = ({state, waitForPendingWork}) => {
     for (let timer = findDueTimer(endMs); timer; timer = findDueTimer(endMs)) {
       skipTo(timer.dueMs);
       runTimer(timer);
-      await waitForPendingWork();
+      if (!timer.isBatched) {
+        await waitForPendingWork();
+      }
     }
+    await waitForPendingWork();
     skipTo(endMs);
     timers.forEach(scheduleTimer);
 

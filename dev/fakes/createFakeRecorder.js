@@ -3,6 +3,7 @@ import {readM4aDurationMs} from './samples/createM4a.js';
 
 const SAMPLE_RATE = 8000;
 const BUFFER_DURATION_MS = 100;
+const BUFFERS_PER_BATCH = 10;
 const BUFFER_SAMPLE_COUNT = (SAMPLE_RATE * BUFFER_DURATION_MS) / 1000;
 
 const TONE_SAMPLES = Float32Array.from(
@@ -43,12 +44,16 @@ export const createFakeRecorder = context => {
     recording.bufferCount += 1;
     const dueMs =
       recording.startedAtMs + recording.bufferCount * BUFFER_DURATION_MS;
-    recording.cancelTimer = clock.setTimer(() => {
-      scheduleBuffer();
-      if (!recording.isPaused) {
-        deliverBuffer();
-      }
-    }, dueMs - clock.getMonotonicMs());
+    recording.cancelTimer = clock.setTimer(
+      () => {
+        scheduleBuffer();
+        if (!recording.isPaused) {
+          deliverBuffer();
+        }
+      },
+      dueMs - clock.getMonotonicMs(),
+      {isBatched: recording.bufferCount % BUFFERS_PER_BATCH !== 0},
+    );
   };
 
   state.subscribeToKey('isCallActive', isCallActive => {

@@ -16,17 +16,22 @@ const jsxPlugin = {
     isProjectSource(id) ? transformWithOxc(code, id, {lang: 'jsx'}) : null,
 };
 
+// react-native-zoom-toolkit ships its worklets uncompiled, and relies on Metro to compile them.
+const canHaveWorklets = (code, id) =>
+  (isProjectSource(id) || id.includes('/react-native-zoom-toolkit/')) &&
+  /worklet|react-native-(reanimated|gesture-handler)/.test(code);
+
 const workletsPlugin = {
   name: 'worklets',
   transform: (code, id) =>
-    isProjectSource(id) &&
-    /worklet|react-native-(reanimated|gesture-handler)/.test(code)
+    canHaveWorklets(code, id)
       ? transformAsync(code, {
           filename: id,
           configFile: false,
           sourceMaps: true,
+          parserOpts: {plugins: ['jsx']},
           plugins: ['react-native-worklets/plugin'],
-        })
+        }).then(result => ({code: result.code, map: result.map}))
       : null,
 };
 
@@ -51,6 +56,7 @@ export const createViteConfig = mode => ({
   },
   optimizeDeps: {
     rolldownOptions: {
+      plugins: [workletsPlugin],
       resolve: {extensions: EXTENSIONS},
       moduleTypes: {'.js': 'jsx'},
     },

@@ -5,7 +5,7 @@ import {uploadFile} from '../../../server/src/services/mediaUpload.js';
 import {saveSession} from '../../../server/src/services/sessions.js';
 import {getExpectedPoint} from '../../../src/domain/location.js';
 import {createSceneJpeg} from '../../fakes/createFakeCapture.js';
-import {CHUNK_DURATION_MS} from '../../fakes/createChunkWriter.js';
+import {CHUNK_DURATION_MS} from '../../fakes/createDeviceState.js';
 import {nodeHost} from '../../fakes/nodeHost.js';
 import {offsetPoint} from '../../fakes/offsetPoint.js';
 import {createM4a} from '../../fakes/samples/createM4a.js';
