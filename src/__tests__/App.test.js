@@ -88,7 +88,7 @@ describe('launch', () => {
   });
 
   test.each([
-    ['hi', 'Doorstep में साइन इन करें'],
+    ['hi', 'Doorstep में साइन इन'],
     ['fr', 'Sign in to Doorstep'],
   ])('the phone language %s gives "%s"', async (languageCode, expectedText) => {
     await renderApp({isSignedIn: false, deviceState: {locale: {languageCode}}});

@@ -7,6 +7,8 @@ export const FONTS = {
   bodyStrong: 'Nunito-SemiBold',
 };
 
+export const MAX_FONT_SCALE = 2;
+
 const createStyle = (fontFamily, fontSize, lineHeight) => ({
   fontFamily,
   fontSize,

@@ -1,5 +1,6 @@
 import {Text} from 'react-native';
 
+import {MAX_FONT_SCALE} from '@constants/typography';
 import {useTextStyles} from '@hooks/useTextStyles';
 import {useTheme} from '@providers/ThemeProvider';
 
@@ -9,7 +10,7 @@ const AppText = ({variant = 'body', color = 'text', style, ...props}) => {
   const textStyles = useTextStyles();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[variant], {color: colors[color]}, style]}
       {...props}
     />

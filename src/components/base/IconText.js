@@ -1,5 +1,7 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
+import {MAX_FONT_SCALE} from '@constants/typography';
+import {useTextStyles} from '@hooks/useTextStyles';
 import {useTheme} from '@providers/ThemeProvider';
 
 import AppText from './AppText';
@@ -16,14 +18,19 @@ const IconText = ({
   ...props
 }) => {
   const {tw} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const firstLineHeight =
+    useTextStyles()[variant].lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={[tw`flex-row gap-1.5`, style]} {...props}>
-      <Icon name={icon} size={18} color={color} style={tw`mt-px`} />
+      <View style={tw.style('justify-center', {height: firstLineHeight})}>
+        <Icon name={icon} size={18} color={color} />
+      </View>
       <AppText
         variant={variant}
         color={color}
         numberOfLines={numberOfLines}
-        style={tw`shrink self-center`}>
+        style={tw`shrink`}>
         {children}
       </AppText>
     </View>

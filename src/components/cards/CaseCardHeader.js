@@ -11,7 +11,7 @@ const CaseCardHeader = ({loanCase: {borrowerName, dealNumber, status}}) => {
   const isCompact = useIsCompact();
   const chip = <CaseStatusChip status={status} />;
   return (
-    <View style={tw`flex-row items-center gap-3`}>
+    <View style={tw.style('flex-row gap-3', !isCompact && 'items-center')}>
       <Avatar name={borrowerName} />
       <View style={tw`flex-1`}>
         <AppText variant="cardTitle" numberOfLines={3}>

@@ -8,6 +8,7 @@ import AppText from '@components/base/AppText';
 import Chip from '@components/chips/Chip';
 import LocationCheckChip from '@components/chips/LocationCheckChip';
 import {SCREENS} from '@constants/screens';
+import {useIsCompact} from '@hooks/useIsCompact';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectCase} from '@redux/selectors/cases';
@@ -21,6 +22,7 @@ const RecentSessionCard = ({session}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {formatDuration, formatTime, formatTimeRange} = useFormatters();
+  const isCompact = useIsCompact();
   const navigation = useNavigation();
   const {id: sessionId, caseId, startedAt, endedAt} = session;
   const borrowerName = useSelector(
@@ -31,6 +33,10 @@ const RecentSessionCard = ({session}) => {
   );
   const isRunning = useSelector(
     state => selectRunningSession(state)?.id === sessionId,
+  );
+
+  const duration = endedAt && (
+    <AppText variant="value">{formatDuration(session.durationMs)}</AppText>
   );
 
   const openSession = () =>
@@ -45,17 +51,17 @@ const RecentSessionCard = ({session}) => {
           <AppText variant="cardTitle" numberOfLines={3} style={tw`flex-1`}>
             {borrowerName}
           </AppText>
-          {endedAt && (
-            <AppText variant="value">
-              {formatDuration(session.durationMs)}
-            </AppText>
-          )}
+          {!isCompact && duration}
         </View>
-        <AppText variant="caption" color="textMuted">
-          {endedAt
-            ? formatTimeRange(startedAt, endedAt)
-            : t('lists.recent.startedAt', {time: formatTime(startedAt)})}
-        </AppText>
+        <View
+          style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
+          <AppText variant="caption" color="textMuted">
+            {endedAt
+              ? formatTimeRange(startedAt, endedAt)
+              : t('lists.recent.startedAt', {time: formatTime(startedAt)})}
+          </AppText>
+          {isCompact && duration}
+        </View>
       </View>
       <View style={tw`flex-row flex-wrap gap-2`}>
         <LocationCheckChip

@@ -22,6 +22,8 @@ const Notice = ({
         tw.style(
           `gap-1.5 bg-${tone}Tint`,
           title ? 'rounded-card p-3.5' : 'rounded-control px-3 py-2.5',
+          // The neutral tint is too close to the light background to show an edge.
+          tone === 'neutral' && 'border border-border',
         ),
         style,
       ]}>

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {Pressable} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
@@ -15,14 +15,15 @@ const ICONS = {
 const ToastMessage = ({type, message}) => {
   const {tw} = useTheme();
   return (
-    <View
+    <Pressable
+      onPress={() => Toast.hide()}
       role="alert"
       style={tw`mx-4 flex-row items-center gap-2.5 self-stretch rounded-card border border-inputBorder bg-neutralTint p-3.5 shadow-lg`}>
       <Icon size={22} {...ICONS[type]} />
       <AppText variant="detailStrong" style={tw`flex-1`}>
         {message}
       </AppText>
-    </View>
+    </Pressable>
   );
 };
 

@@ -1,5 +1,6 @@
 import {TextInput} from 'react-native';
 
+import {MAX_FONT_SCALE} from '@constants/typography';
 import {useTextStyles} from '@hooks/useTextStyles';
 import {useTheme} from '@providers/ThemeProvider';
 
@@ -10,7 +11,7 @@ const BareInput = ({variant, style, ...props}) => {
   const {fontFamily, fontSize} = useTextStyles()[variant];
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.info}
@@ -18,8 +19,6 @@ const BareInput = ({variant, style, ...props}) => {
         tw.style('min-w-0 flex-1 self-stretch px-0 py-2 text-text', {
           fontFamily,
           fontSize,
-          outlineStyle: 'solid',
-          outlineWidth: 0,
         }),
         style,
       ]}

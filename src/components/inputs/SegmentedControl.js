@@ -26,7 +26,7 @@ const SegmentedControl = ({label, options, value, onChange, style}) => {
             onPress={() => onChange(option.value)}>
             <View
               style={tw.style(
-                'grow items-center justify-center rounded-[9px] px-1.5 py-1',
+                'grow items-center justify-center overflow-hidden rounded-[9px] px-1.5 py-1',
                 isSelected && 'bg-primary',
               )}>
               <AppText

@@ -10,6 +10,7 @@ import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {describeJob, describeJobFailure} from '@utils/describeJob';
 
+import QueueCaption from './QueueCaption';
 import RetryCountdown from './RetryCountdown';
 import TransferProgress from './TransferProgress';
 
@@ -38,7 +39,6 @@ const QueueRow = ({item, onRetry, onRemove}) => {
       t('uploads.waiting')
     );
   };
-  const detail = renderDetail();
 
   return (
     <View style={tw`flex-row items-center gap-3 py-3`}>
@@ -58,10 +58,7 @@ const QueueRow = ({item, onRetry, onRemove}) => {
             sizeBytes={file.sizeBytes}
           />
         ) : (
-          <AppText variant="caption" color="textMuted">
-            {borrowerName}
-            {detail && <> · {detail}</>}
-          </AppText>
+          <QueueCaption borrowerName={borrowerName} detail={renderDetail()} />
         )}
         {isFailed && (
           <AppText variant="captionStrong" color="danger">

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import AppText from '@components/base/AppText';
 import ProgressBar from '@components/feedback/ProgressBar';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectSentBytes} from '@redux/selectors/jobs';
+
+import QueueCaption from './QueueCaption';
 
 /** Only this component subscribes to the byte count of the file in transfer. */
 const TransferProgress = ({title, borrowerName, sizeBytes}) => {
@@ -19,9 +20,7 @@ const TransferProgress = ({title, borrowerName, sizeBytes}) => {
   });
   return (
     <>
-      <AppText variant="caption" color="textMuted">
-        {borrowerName} · {progressText}
-      </AppText>
+      <QueueCaption borrowerName={borrowerName} detail={progressText} />
       <ProgressBar
         label={title}
         progress={sentBytes / sizeBytes}
