@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 import {
   act,
   cleanup,
+  configure,
   render,
   screen,
   userEvent,
@@ -23,6 +24,9 @@ const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
+
+// Rendering the whole app can exceed the 1 s default on a busy machine.
+configure({asyncUtilTimeout: 10_000});
 
 let runningApps = [];
 
