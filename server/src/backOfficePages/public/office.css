@@ -1075,6 +1075,17 @@ a.thumbnail {
 /* Narrower windows */
 
 @media screen and (width < 78rem) {
+  .case-table .avatar {
+    display: none;
+  }
+  .case-table :is(th, td).numeric {
+    padding-right: 0.75rem;
+  }
+  .case-table time {
+    display: block;
+    white-space: normal;
+    text-wrap: balance;
+  }
   .report {
     grid-template-columns: minmax(0, 1fr);
   }
@@ -1102,8 +1113,7 @@ a.thumbnail {
     grid-area: 2 / 1 / auto / -1;
     overflow-x: auto;
   }
-  .sidebar nav .label,
-  .case-table .avatar {
+  .sidebar nav .label {
     display: none;
   }
   .status-tabs a {
@@ -1119,12 +1129,6 @@ a.thumbnail {
   .account {
     padding: 0;
     border: 0;
-  }
-  .case-table :is(th, td).numeric {
-    padding-right: 0.75rem;
-  }
-  .case-table time {
-    white-space: normal;
   }
 }
 
