@@ -19,7 +19,7 @@ import {pipeline} from 'node:stream/promises';
  *   the durable file at `key`. Both `commit()` and `discard()` also remove the earlier partial files.
  * @property {(key: string) => Promise<number>} getPartialSize
  *   The size of the longest partial file, also while it is being written, or 0.
- * @property {(key: string, byteCount: number) => Promise<import('node:stream').Readable>} readPartial
+ * @property {(key: string, byteCount: number) => Promise<AsyncIterable<Buffer>>} readPartial
  *   The first `byteCount` bytes of the longest partial file.
  * @property {(key: string, range?: {start: number, end: number}) => Promise<import('node:stream').Readable | null>} read
  *   The committed file, or null when there is none. `end` is inclusive.
@@ -44,6 +44,11 @@ const resolveNullIfMissing = promise =>
 
 const removeFiles = files =>
   Promise.all(files.map(({filePath}) => rm(filePath, {force: true})));
+
+/** Opens the file on the first read: a stream's error with no consumer yet would end the process. */
+async function* readLeadingBytes(filePath, byteCount) {
+  yield* createReadStream(filePath, {end: byteCount - 1});
+}
 
 const syncDirectory = async directoryPath => {
   const handle = await open(directoryPath);
@@ -117,7 +122,10 @@ export const createFileMediaStore = rootDirectory => {
 
     async readPartial(key, byteCount) {
       const [longest] = await listPartials(getPartialPrefix(key));
-      return createReadStream(longest.filePath, {end: byteCount - 1});
+      if (!longest || longest.size < byteCount) {
+        throw new Error(`No partial file of ${key} has ${byteCount} bytes`);
+      }
+      return readLeadingBytes(longest.filePath, byteCount);
     },
 
     async read(key, range) {
