@@ -16,13 +16,12 @@ import {
   takePhoto,
 } from './support/officer';
 import {listStoredHashes, server} from './support/server';
+import {readDatabaseTexts} from './support/storedState';
 
 const openDatabase = (phone, name) => phone.getServices().storage.open(name);
 
-const readOfficerTexts = async (phone, officer) => {
-  const database = openDatabase(phone, `officer-${officer.id}`);
-  return Object.values(await database.getMany(await database.getAllKeys()));
-};
+const readOfficerTexts = async (phone, officer) =>
+  Object.values(await readDatabaseTexts(phone, `officer-${officer.id}`));
 
 /** Restarts the app, and resolves the names of the writes that its launch made. */
 const listLaunchWrites = async (phone, state) => {

@@ -62,6 +62,9 @@ const addLinkFault =
   async (world, {choice}) =>
     world.phone.link.addFault(pickItem(ROUTES, choice), getFault(world), count);
 
+const loseOneResponseOfEachRoute = async ({phone}) =>
+  ROUTES.forEach(route => phone.link.addFault(route, loseResponse));
+
 const cutTransfers = async ({phone}, {choice}) =>
   phone.link.addFault(UPLOAD, cutAfter(1 + (choice % 2500)), 1 + (choice % 3));
 
@@ -83,15 +86,16 @@ const failStorage = ({phone}, {choice}) =>
 
 /** By name: `[weight, step]`. */
 export const ENVIRONMENT_STEPS = {
-  review: [6, review],
+  review: [8, review],
   reassign: [2, reassign],
   wait: [4, ({phone}) => phone.advance(21 * SECOND_MS)],
-  goOffline: [3, ({phone}) => goOffline(phone)],
-  goOnline: [6, ({phone}) => goOnline(phone)],
+  goOffline: [2, ({phone}) => goOffline(phone)],
+  goOnline: [5, ({phone}) => goOnline(phone)],
   failOnServer: [2, addLinkFault(() => respondWith(503))],
   failOnServerRepeatedly: [1, addLinkFault(() => respondWith(500), 12)],
   dropRequest: [1, addLinkFault(() => dropRequest)],
-  loseResponse: [6, addLinkFault(() => loseResponse)],
+  loseResponse: [4, addLinkFault(() => loseResponse)],
+  loseOneResponseOfEachRoute: [2, loseOneResponseOfEachRoute],
   showCaptivePortal: [1, addLinkFault(() => showCaptivePortal)],
   holdRequest: [2, addLinkFault(({gate}) => gate.holdRequest)],
   holdResponse: [3, addLinkFault(({gate}) => gate.holdResponse)],

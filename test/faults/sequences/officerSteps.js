@@ -10,6 +10,8 @@ import {endVisit, startVisit} from '@redux/thunks/visit';
 import {attachPdf, signIn, takePhoto} from '../support/officer';
 import {startSync} from './world';
 
+const RETRY_COUNT = 4;
+
 export const pickItem = (items, choice) => items[choice % items.length];
 
 const beginVisit = async ({phone}, {caseId}) => {
@@ -33,10 +35,19 @@ const complete = ({phone}, {caseId}) => phone.dispatch(completeCase(caseId));
 
 const forward = ({phone}, {caseId}) => phone.dispatch(forwardCase(caseId));
 
+const retryUploads = ({phone}) => phone.dispatch(retryJobs());
+
+const finishCase = async (world, input) => {
+  await complete(world, input);
+  for (let retryCount = 0; retryCount < RETRY_COUNT; retryCount += 1) {
+    await retryUploads(world);
+  }
+  await forward(world, input);
+};
+
 const runWholeCase = async (world, input) => {
   await runVisit(world, input);
-  await complete(world, input);
-  await forward(world, input);
+  await finishCase(world, input);
 };
 
 const edit = async ({phone, editedTenures}, {caseId, choice}) => {
@@ -81,15 +92,16 @@ export const OFFICER_STEPS = Object.fromEntries(
     beginVisit: [3, beginVisit],
     finishVisit: [2, finishVisit],
     runVisit: [6, runVisit],
-    runWholeCase: [5, runWholeCase],
+    runWholeCase: [7, runWholeCase],
     addPhoto: [5, addPhoto],
     addDocument: [2, ({phone}, {caseId}) => attachPdf(phone, caseId)],
     edit: [3, edit],
     deleteItem: [6, deleteItem],
-    complete: [4, complete],
-    forward: [4, forward],
+    complete: [3, complete],
+    forward: [2, forward],
+    finishCase: [4, finishCase],
     refresh: [5, startSync],
-    retryUploads: [2, ({phone}) => phone.dispatch(retryJobs())],
+    retryUploads: [2, retryUploads],
     signOut: [3, ({phone}) => phone.dispatch(signOut())],
   }).map(([name, [weight, step]]) => [name, [weight, requireSignIn(step)]]),
 );
