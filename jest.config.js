@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@reduxjs',
   '@dr.pogodin',
   '@notifee',
+  'exifreader',
   'immer',
   'react-redux',
   'uuid',

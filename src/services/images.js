@@ -1,14 +1,18 @@
-import ExifReader from 'exifreader';
+import {createReader} from 'exifreader/core';
+import {heic, jpeg} from 'exifreader/formats';
+import {Orientation} from 'exifreader/tags/exif';
 import {Platform} from 'react-native';
 import {Images} from 'react-native-nitro-image';
+import {FILE_HEADER_BYTES, detectMimeType} from '@domain/media';
 import {
   convertPathToUri,
   convertUriToPath,
+  getFileSize,
   readLeadingBytes,
 } from './nativeFiles';
 
 const JPEG_QUALITY = 80;
-const METADATA_BYTES = 256 * 1024;
+const JPEG_METADATA_BYTES = 256 * 1024;
 
 /** EXIF orientation to the clockwise rotation, then mirroring, that undoes it. */
 const CORRECTIONS = {
@@ -21,16 +25,27 @@ const CORRECTIONS = {
   8: {degrees: 270},
 };
 
+const exifReader = createReader({formats: [jpeg, heic], tags: [Orientation]});
+
 /** iOS applies the orientation while it resizes. Android's decoder ignores it. */
 const readCorrection = async absolutePath => {
   if (Platform.OS === 'ios') {
     return {};
   }
-  const bytes = await readLeadingBytes(absolutePath, METADATA_BYTES);
+  const mime = detectMimeType(
+    await readLeadingBytes(absolutePath, FILE_HEADER_BYTES),
+  );
+  // JPEG keeps its EXIF data at the start, and HEIC anywhere.
+  const byteCount =
+    mime === 'image/heic'
+      ? await getFileSize(absolutePath)
+      : JPEG_METADATA_BYTES;
+  const bytes = await readLeadingBytes(absolutePath, byteCount);
   try {
-    return CORRECTIONS[ExifReader.load(bytes.buffer).Orientation?.value] ?? {};
+    const tags = await exifReader.load(bytes.buffer);
+    return CORRECTIONS[tags.exif?.Orientation?.value] ?? {};
   } catch {
-    // ExifReader throws for formats without metadata, such as BMP.
+    // The reader rejects other formats, such as a PNG screenshot.
     return {};
   }
 };

@@ -92,6 +92,15 @@ test('onProgress reports milliseconds', async () => {
   expect(onProgress).toHaveBeenLastCalledWith(3250);
 });
 
+test('a new onProgress keeps the native listener', async () => {
+  const {getSource, update} = await setUp();
+  const listenerId = getSource().onPositionChanged;
+
+  await update({onProgress: jest.fn()});
+
+  expect(getSource().onPositionChanged).toBe(listenerId);
+});
+
 test('the reload after the end does not apply startPositionMs again', async () => {
   const {emit, run, getSource, onEnd} = await setUp({startPositionMs: 1500});
 

@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -36,6 +37,16 @@ const SourcePlayer = ({
   const seekToStart = useEffectEvent(() => seekTo(startPositionMs));
   const reportError = useEffectEvent(error => onError(error));
 
+  // Each new `onPositionChange` adds a native listener that is never removed.
+  const onProgressRef = useRef(onProgress);
+  const handlePositionChange = useCallback(
+    seconds => onProgressRef.current(Math.round(seconds * 1000)),
+    [],
+  );
+  useEffect(() => {
+    onProgressRef.current = onProgress;
+  }, [onProgress]);
+
   useImperativeHandle(ref, () => ({seekTo}));
 
   useEffect(() => {
@@ -49,8 +60,8 @@ const SourcePlayer = ({
       return undefined;
     }
     queueTransition(() => getContext().resume()).catch(reportError);
-    audioRef.current.play().catch(reportError);
     const audio = audioRef.current;
+    audio.play().catch(reportError);
     return () => {
       audio.pause();
       // A running context holds the audio hardware, even in the background.
@@ -65,7 +76,7 @@ const SourcePlayer = ({
         context={getContext()}
         source={source}
         onLoad={() => setIsLoaded(true)}
-        onPositionChange={seconds => onProgress(Math.round(seconds * 1000))}
+        onPositionChange={handlePositionChange}
         onEnded={onEnd}
         onError={onError}
       />
