@@ -1,5 +1,23 @@
 export const PHOTO_SECTIONS = ['business', 'residence', 'mortgage', 'other'];
 
+/** The fields of a media record that `POST /media` takes with each of its files. */
+export const MEDIA_FIELDS = [
+  'id',
+  'caseId',
+  'sessionId',
+  'kind',
+  'section',
+  'collateral',
+  'source',
+  'lat',
+  'lng',
+  'accuracyM',
+  'isLocationMocked',
+  'locationFixedAt',
+  'capturedAt',
+  'title',
+];
+
 /** Applies to each photo, document and audio chunk. */
 export const MAX_FILE_BYTES = 20 * 1024 * 1024;
 

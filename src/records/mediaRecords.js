@@ -1,22 +1,5 @@
+import {MEDIA_FIELDS} from '@domain/media';
 import {pickFields} from '@utils/collections';
-
-/** The fields of a media record that `POST /media` takes with each of its files. */
-export const MEDIA_FIELDS = [
-  'id',
-  'caseId',
-  'sessionId',
-  'kind',
-  'section',
-  'collateral',
-  'source',
-  'lat',
-  'lng',
-  'accuracyM',
-  'isLocationMocked',
-  'locationFixedAt',
-  'capturedAt',
-  'title',
-];
 
 export const toGeotag = fix => ({
   lat: fix?.lat ?? null,

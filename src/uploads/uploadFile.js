@@ -1,7 +1,8 @@
 import {createCaptivePortalError} from '@api/errors';
+import {MEDIA_FIELDS} from '@domain/media';
 import {putRecord} from '@records/changes';
 import {deleteMediaLocally} from '@records/jobChanges';
-import {MEDIA_FIELDS, findFile, markFileStored} from '@records/mediaRecords';
+import {findFile, markFileStored} from '@records/mediaRecords';
 import {findMedia} from '@records/queries';
 import {AppError} from '@utils/AppError';
 import {pickFields} from '@utils/collections';

@@ -1,28 +1,15 @@
 import {canChangeMedia, isCaseOpen} from '@doorstep/domain/caseStatus.js';
-import {MAX_FILE_BYTES, MIME_TYPES_BY_KIND} from '@doorstep/domain/media.js';
+import {
+  MAX_FILE_BYTES,
+  MEDIA_FIELDS,
+  MIME_TYPES_BY_KIND,
+} from '@doorstep/domain/media.js';
 import {pickDefined} from '../collections.js';
 import {runTransaction} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {lockCaseForOfficer} from './caseAccess.js';
 import {recordCaseChange} from './caseChanges.js';
 import {getUploadProgress} from './mediaFiles.js';
-
-const MEDIA_FIELDS = [
-  'id',
-  'caseId',
-  'sessionId',
-  'kind',
-  'section',
-  'collateral',
-  'source',
-  'lat',
-  'lng',
-  'accuracyM',
-  'isLocationMocked',
-  'locationFixedAt',
-  'capturedAt',
-  'title',
-];
 
 const parseFile = ({
   id,
