@@ -7,6 +7,7 @@ import {
 import {completeCase, editCase, forwardCase} from '@redux/thunks/cases';
 import {deleteMedia} from '@redux/thunks/media';
 import {syncCases} from '@redux/thunks/sync';
+import {retryJobs} from '@redux/thunks/uploads';
 import {endVisit, startVisit} from '@redux/thunks/visit';
 import {
   assignCase,
@@ -14,6 +15,7 @@ import {
   createOfficer,
   fetchReport,
   fetchStatus,
+  returnCase,
 } from './support/backOffice';
 import {REGISTER, UPLOAD} from './support/link';
 import {createGate, respondWith} from './support/linkFaults';
@@ -231,17 +233,23 @@ describe('reassignment', () => {
     expect((await fetchReport(caseId)).media).toHaveLength(2);
   });
 
-  test('evidence stays on the phone when the new officer has forwarded the case', async () => {
-    const {phone, caseId, photoId} = await setUpUnsentVisit();
+  const setUpRefusedEvidence = async () => {
+    const context = await setUpUnsentVisit();
+    const {phone, caseId} = context;
     const newOfficer = await createOfficer();
     await assignCase(caseId, newOfficer);
     const newPhone = await launchSignedIn(newOfficer);
     await recordVisit(newPhone, caseId);
     await newPhone.dispatch(completeCase(caseId));
     await newPhone.dispatch(forwardCase(caseId));
-
     await goOnline(phone);
     await phone.dispatch(syncCases());
+    return context;
+  };
+
+  test('evidence stays on the phone when the new officer has forwarded the case', async () => {
+    const {phone, photoId} = await setUpRefusedEvidence();
+
     await phone.restart();
 
     expect(listJobs(phone)[0]).toMatchObject({
@@ -249,5 +257,14 @@ describe('reassignment', () => {
       lastError: 'case_closed',
     });
     expect(findLocalFile(phone, photoId)).toBeDefined();
+  });
+
+  test('refused evidence uploads on a retry once the case is returned', async () => {
+    const {phone, caseId, photoId} = await setUpRefusedEvidence();
+    await returnCase(caseId, 'The first visit is missing');
+
+    await phone.dispatch(retryJobs());
+
+    expect(listStoredHashes(photoId)).toHaveLength(1);
   });
 });
