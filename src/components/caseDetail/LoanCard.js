@@ -38,7 +38,7 @@ const LoanCard = ({loanCase, isEditable}) => {
       device.openUrl(`tel:${borrowerPhone}`),
     ),
   );
-  const cellStyle = tw.style('pr-2', isCompact ? 'min-w-1/2' : 'w-1/2');
+  const cellStyle = tw.style('pr-2', isCompact ? 'w-full' : 'w-1/2');
   const values = {
     amount: formatMoney(loanCase.loanAmount),
     emi: formatExactMoney(loanCase.emi),
@@ -71,7 +71,7 @@ const LoanCard = ({loanCase, isEditable}) => {
             key={name}
             label={t(`caseDetail.loan.${name}`)}
             value={value}
-            style={[cellStyle, tw`max-w-full`]}
+            style={cellStyle}
           />
         ))}
         <Touchable

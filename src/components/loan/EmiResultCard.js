@@ -76,6 +76,7 @@ const EmiResultCard = ({terms}) => {
             color={amounts ? 'info' : 'textMuted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
             style={isEmiLong && isCompact && tw`text-[19px]`}>
             {emiText}
           </AppText>

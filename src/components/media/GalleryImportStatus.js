@@ -15,6 +15,10 @@ const GalleryImportStatus = ({progress}) => {
       />
     );
   }
+  // With nothing saved, the sheet's error message is the whole result.
+  if (savedCount === 0) {
+    return null;
+  }
   return failedCount > 0 ? (
     <Notice
       tone="warning"

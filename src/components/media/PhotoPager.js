@@ -61,6 +61,7 @@ const PhotoPager = ({ref, photos, index, onIndexChange}) => {
         initialIndex={index}
         windowSize={3}
         gap={16}
+        maxScale={4}
         onIndexChange={onIndexChange}
       />
     </View>

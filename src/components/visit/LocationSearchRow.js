@@ -1,14 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
 import InfoRow from '@components/base/InfoRow';
+import IconButton from '@components/buttons/IconButton';
 import TextButton from '@components/buttons/TextButton';
 import {LOCATION_CHECK_STYLES} from '@constants/statusStyles';
+import {useIsCompact} from '@hooks/useIsCompact';
 import {useFormatters} from '@providers/FormattersProvider';
 
 /** `location` is the watch's `{status, fix}`, plus the fix's `distanceM` and `locationCheck`. */
 const LocationSearchRow = ({location, onCancel}) => {
   const {t} = useTranslation();
   const {formatDistance} = useFormatters();
+  const isCompact = useIsCompact();
   const {status, fix, distanceM, locationCheck} = location;
   const accuracy = fix && formatDistance(fix.accuracyM);
 
@@ -42,7 +45,15 @@ const LocationSearchRow = ({location, onCancel}) => {
         };
   return (
     <InfoRow {...content}>
-      <TextButton label={t('common.cancel')} onPress={onCancel} />
+      {isCompact ? (
+        <IconButton
+          icon="close"
+          label={t('common.cancel')}
+          onPress={onCancel}
+        />
+      ) : (
+        <TextButton label={t('common.cancel')} onPress={onCancel} />
+      )}
     </InfoRow>
   );
 };
