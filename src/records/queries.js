@@ -32,6 +32,10 @@ export const hasRunningVisit = (records, caseId) =>
 
 const STATUS_EVENTS = {startSession: 'startVisit', completeCase: 'complete'};
 
+/** Whether `applyUnsentChanges` can show `job` on its case. */
+export const isCaseChange = ({action}) =>
+  action === 'editCase' || action in STATUS_EVENTS;
+
 const applyJob = (loanCase, job) => {
   if (job.action === 'editCase') {
     const editedCase = {...loanCase, ...job.fields};

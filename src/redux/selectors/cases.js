@@ -1,13 +1,14 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {canChangeMedia} from '@domain/caseStatus';
 import {
   applyUnsentChanges,
   getLockReason,
   hasRunningVisit,
+  isCaseChange,
 } from '@records/queries';
 import {compareStrings} from '@utils/collections';
 import {selectEvidenceSummary} from './evidence';
-import {countJobs, selectCaseJobs, selectJobsByCase} from './jobs';
+import {countJobs, groupJobsByCase, selectCaseJobs, selectJobs} from './jobs';
 
 /** The case with its unsent changes, or undefined once it has left this phone. */
 export const selectCase = createSelector(
@@ -15,12 +16,18 @@ export const selectCase = createSelector(
   (snapshot, jobs) => snapshot && applyUnsentChanges(snapshot, jobs),
 );
 
+/** Each job is an argument of its own, so that an equal list of jobs returns the cached cases. */
+const listCases = weakMapMemoize((snapshots, ...jobs) => {
+  const jobsByCase = groupJobsByCase(jobs);
+  return Object.values(snapshots).map(snapshot =>
+    applyUnsentChanges(snapshot, jobsByCase[snapshot.id] ?? []),
+  );
+});
+
+/** Upload jobs are left out, so that saving or sending a file does not sort the tabs again. */
 const selectCases = createSelector(
-  [state => state.records.cases, selectJobsByCase],
-  (snapshots, jobsByCase) =>
-    Object.values(snapshots).map(snapshot =>
-      applyUnsentChanges(snapshot, jobsByCase[snapshot.id] ?? []),
-    ),
+  [state => state.records.cases, selectJobs],
+  (snapshots, jobs) => listCases(snapshots, ...jobs.filter(isCaseChange)),
 );
 
 const createTabSelector = (statuses, compareCases) =>

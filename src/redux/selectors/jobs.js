@@ -4,13 +4,18 @@ import {sortJobs} from '@records/queries';
 
 const NO_JOBS = [];
 
-const selectJobs = createSelector([state => state.records.jobs], sortJobs);
+export const selectJobs = createSelector(
+  [state => state.records.jobs],
+  sortJobs,
+);
 
-export const selectJobsByCase = createSelector([selectJobs], jobs => {
+export const groupJobsByCase = jobs => {
   const jobsByCase = {};
   jobs.forEach(job => (jobsByCase[job.caseId] ??= []).push(job));
   return jobsByCase;
-});
+};
+
+const selectJobsByCase = createSelector([selectJobs], groupJobsByCase);
 
 export const selectCaseJobs = (state, caseId) =>
   selectJobsByCase(state)[caseId] ?? NO_JOBS;
