@@ -1,3 +1,4 @@
+import {toByteArray} from 'base64-js';
 import {detectMimeType, FILE_HEADER_BYTES} from '../../src/domain/media.js';
 
 // Browsers detect raster formats from their content, but SVG only from its type.
@@ -21,16 +22,13 @@ export const browserHost = {
   encodeJpeg: async (imageBytes, longEdgePx) => {
     const image = await decodeImage(imageBytes);
     const scale = Math.min(1, longEdgePx / Math.max(image.width, image.height));
-    const canvas = new OffscreenCanvas(
-      Math.round(image.width * scale),
-      Math.round(image.height * scale),
-    );
+    const canvas = document.createElement('canvas');
+    canvas.width = Math.round(image.width * scale);
+    canvas.height = Math.round(image.height * scale);
     canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height);
-    const jpeg = await canvas.convertToBlob({
-      type: 'image/jpeg',
-      quality: 0.85,
-    });
-    return new Uint8Array(await jpeg.arrayBuffer());
+    // toBlob encodes only in idle time, which a running visit's animations use up.
+    const [, base64] = canvas.toDataURL('image/jpeg', 0.85).split(',');
+    return toByteArray(base64);
   },
   // Nested setTimeout calls take at least 4 ms each; a message has no minimum delay.
   waitForNextTask: () =>

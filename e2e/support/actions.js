@@ -83,7 +83,9 @@ export const endVisit = async (page, notes = '') => {
 /** From a tab, and back to it. */
 export const waitForUploads = async page => {
   await pressButton(page, /^Uploads/);
-  await expect(getVisibleText(page, 'Everything is uploaded')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Everything is uploaded'}),
+  ).toBeVisible();
   await goBack(page);
 };
 

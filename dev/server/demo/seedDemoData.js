@@ -25,6 +25,8 @@ import {seedVisit} from './seedVisit.js';
 
 const ORGANIZATION_NAME = 'Cauvery Rural Finance';
 
+const FORWARDING_DELAY_MS = 40 * 60 * 1000;
+
 const SECOND_OFFICER = {name: 'Arjun Shetty', phone: '+919876543211'};
 
 // The control panel's versions 0.8.0 and 0.9.0 show the update screen and the banner.
@@ -57,6 +59,13 @@ const seedAccounts = async context => {
   };
 };
 
+const backdateForwarding = async ({database}, caseId) => {
+  const {endedAt} = await database('sessions').where({caseId}).first();
+  await database('cases')
+    .where({id: caseId})
+    .update({forwardedAt: new Date(endedAt.getTime() + FORWARDING_DELAY_MS)});
+};
+
 /** Creates one case in the form of DEMO_CASES for the test officer, and returns its id. */
 export const seedCase = async (
   context,
@@ -81,6 +90,7 @@ export const seedCase = async (
       operationId: randomUUID(),
       mediaIds: [],
     });
+    await backdateForwarding(context, id);
   }
   if (status === 'rework') {
     await returnCaseForRework(context, reviewer, id, {notes: reworkNotes});
