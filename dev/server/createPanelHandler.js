@@ -1,17 +1,10 @@
 import {json} from 'node:stream/consumers';
-import {isCaseOpen} from '../../src/domain/caseStatus.js';
 
-const listPlaces = async database => {
-  const cases = await database('cases').orderBy('dealNumber', 'desc');
-  return cases
-    .filter(({status}) => isCaseOpen(status))
-    .map(({borrowerName, dealNumber, expectedLat, expectedLng}) => ({
-      borrowerName,
-      dealNumber,
-      lat: expectedLat,
-      lng: expectedLng,
-    }));
-};
+const listPlaces = database =>
+  database('cases').select('borrowerName', {
+    lat: 'expectedLat',
+    lng: 'expectedLng',
+  });
 
 /** Returns a request handler that serves the control panel's routes, and passes the rest to `app`. */
 export const createPanelHandler = ({app, database, switches}) => {

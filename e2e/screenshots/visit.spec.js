@@ -121,7 +121,9 @@ test('camera', async ({page, device, capture}) => {
 test('camera denied', async ({page, device, capture}) => {
   await device.update({permissions: {camera: 'blocked'}});
   await startVisit({page, device}, loanCase);
-  await capture('visit-camera-denied');
+  await openCamera(page, 'Business');
+  await expect(getVisibleText(page, 'Allow the camera')).toBeVisible();
+  await capture('camera-denied');
 });
 
 test('gallery and document', async ({page, device, capture}) => {

@@ -11,17 +11,19 @@ const DISTANCE_OPTIONS = [
 ];
 const ACCURACY_OPTIONS = listMeterOptions([5, 12, 60, 180, 900]);
 
-const LocationSection = ({controls, state, update}) => {
-  const [places, setPlaces] = useState([]);
-  const [placeIndex, setPlaceIndex] = useState(0);
+/** Keeps the phone near the last case whose borrower was the app's screen title. */
+const LocationSection = ({controls, state, screenTitle, update}) => {
+  const [place, setPlace] = useState(null);
   const [distanceM, setDistanceM] = useState(40);
-  const place = places[placeIndex];
 
   useEffect(() => {
     fetch('/api/dev/places')
       .then(response => response.json())
-      .then(setPlaces);
-  }, []);
+      .then(places =>
+        places.find(({borrowerName}) => borrowerName === screenTitle),
+      )
+      .then(openPlace => openPlace && setPlace(openPlace));
+  }, [screenTitle]);
 
   useEffect(() => {
     if (place) {
@@ -34,15 +36,10 @@ const LocationSection = ({controls, state, update}) => {
   return (
     <section>
       <h2>Location</h2>
-      <Select
-        label="Near"
-        value={placeIndex}
-        options={places.map(({borrowerName, dealNumber}, index) => [
-          index,
-          `${borrowerName}, ${dealNumber}`,
-        ])}
-        onChange={setPlaceIndex}
-      />
+      <label>
+        Near
+        <output>{place?.borrowerName ?? 'The case that you open'}</output>
+      </label>
       <Select
         label="Distance"
         value={distanceM}

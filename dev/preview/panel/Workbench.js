@@ -7,6 +7,11 @@ import PhoneSection from './PhoneSection.js';
 
 const POLL_INTERVAL_MS = 500;
 
+const readScreenTitle = appDocument =>
+  [...appDocument.querySelectorAll('[role=heading]')].find(heading =>
+    heading.checkVisibility(),
+  )?.textContent;
+
 /** Shows the app at phone size beside the controls of its fake device. */
 const Workbench = () => {
   const frameRef = useRef(null);
@@ -14,9 +19,13 @@ const Workbench = () => {
 
   // Each reload of the frame creates a new device, so the panel polls instead of subscribing.
   const readDevice = () => {
-    const {controls} = frameRef.current.contentWindow;
+    const {controls, document: appDocument} = frameRef.current.contentWindow;
     if (controls) {
-      setDevice({controls, state: controls.getState()});
+      setDevice({
+        controls,
+        state: controls.getState(),
+        screenTitle: readScreenTitle(appDocument),
+      });
     }
   };
   useEffect(() => {
