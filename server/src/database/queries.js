@@ -1,4 +1,6 @@
+import {hash} from 'node:crypto';
 import {errors} from '../errors.js';
+import {convertRowKeys} from './naming.js';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DEFAULT_PAGE_SIZE = 50;
@@ -26,6 +28,17 @@ export const readSnapshot = (database, work) =>
     isolationLevel: 'repeatable read',
     readOnly: true,
   });
+
+/**
+ * Runs the Knex `query` as a prepared statement, and resolves its rows. Each connection keeps
+ * the plan of every distinct SQL text, so `query` must have few shapes and name its columns.
+ */
+export const runPrepared = async (database, query) => {
+  const {sql, bindings} = query.toSQL();
+  const name = hash('sha256', sql, 'base64url');
+  const {rows} = await database.raw(sql, bindings).options({name});
+  return convertRowKeys(rows);
+};
 
 /** Returns `id`, or null, which matches no row, when PostgreSQL would reject it as a uuid. */
 export const toUuidOrNull = id => (UUID_PATTERN.test(id) ? id : null);

@@ -1,4 +1,4 @@
-import {toUuidOrNull} from '../database/queries.js';
+import {runPrepared, toUuidOrNull} from '../database/queries.js';
 import {errors} from '../errors.js';
 
 export const CASE_COLUMNS = [
@@ -27,10 +27,11 @@ export const getReadScope = actor =>
     ? {'cases.officerId': actor.id}
     : {'cases.orgId': actor.orgId};
 
-const fetchCase = async (query, caseId) => {
-  const loanCase = await query
-    .where({'cases.id': toUuidOrNull(caseId)})
-    .first(CASE_COLUMNS);
+const fetchCase = async (database, query, caseId) => {
+  const [loanCase] = await runPrepared(
+    database,
+    query.where({'cases.id': toUuidOrNull(caseId)}).select(CASE_COLUMNS),
+  );
   if (!loanCase) {
     throw errors.notFound('Case');
   }
@@ -38,7 +39,7 @@ const fetchCase = async (query, caseId) => {
 };
 
 export const getReadableCase = (database, actor, caseId) =>
-  fetchCase(database('cases').where(getReadScope(actor)), caseId);
+  fetchCase(database, database('cases').where(getReadScope(actor)), caseId);
 
 /*
  * Every change to a case, its sessions or its media starts with one of these locks.
@@ -48,6 +49,7 @@ export const getReadableCase = (database, actor, caseId) =>
 /** Locks a case of the staff member's or API key's organization. */
 export const lockCaseForStaff = (transaction, actor, caseId) =>
   fetchCase(
+    transaction,
     transaction('cases').where({orgId: actor.orgId}).forNoKeyUpdate(),
     caseId,
   );
@@ -55,6 +57,7 @@ export const lockCaseForStaff = (transaction, actor, caseId) =>
 /** Locks a case that is, or once was, assigned to `officer`. */
 export const lockCaseForOfficer = (transaction, officer, caseId) =>
   fetchCase(
+    transaction,
     transaction('cases')
       .join('caseAssignments', 'caseAssignments.caseId', 'cases.id')
       .where({'caseAssignments.officerId': officer.id})

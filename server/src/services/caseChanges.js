@@ -1,5 +1,6 @@
 import {getNextStatus} from '@doorstep/domain/caseStatus.js';
 import {groupBy} from '../collections.js';
+import {runPrepared} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {writeAuditEntry} from './audit.js';
 import {CASE_COLUMNS} from './caseAccess.js';
@@ -61,13 +62,14 @@ export const recordCaseChange = async (
     statement.with(`write${index}`, write),
   );
 
-  const [changedCase] = await statement
+  statement
     .table('cases')
     .where({id})
     .update(
       {...values, version: version + 1, updatedAt: transaction.fn.now()},
       CASE_COLUMNS,
     );
+  const [changedCase] = await runPrepared(transaction, statement);
   return changedCase;
 };
 

@@ -9,12 +9,12 @@ export const getFileKey = ({mediaId, chunkIndex, mime}) =>
 export const getThumbnailKey = mediaId =>
   `${getKeyPrefix(mediaId)}-thumbnail.jpg`;
 
-/** Selects one file together with the `caseId` and `deleted` of its media record. */
-export const selectFile = (database, mediaId, chunkIndex) =>
+/** Selects a media record's files, each with the record's owner, `kind` and `deleted`. */
+export const selectFiles = (database, mediaId) =>
   database('mediaFiles')
     .join('media', 'media.id', 'mediaFiles.mediaId')
-    .where({mediaId, chunkIndex})
-    .first(
+    .where({mediaId})
+    .select(
       'mediaId',
       'chunkIndex',
       'sizeBytes',
@@ -22,8 +22,13 @@ export const selectFile = (database, mediaId, chunkIndex) =>
       'mime',
       'remoteKey',
       'caseId',
+      'media.officerId',
+      'kind',
       'deleted',
     );
+
+export const selectFile = (database, mediaId, chunkIndex) =>
+  selectFiles(database, mediaId).where({chunkIndex}).first();
 
 /** Returns `{remoteKey, receivedBytes}` for `file`. */
 export const getUploadProgress = async (mediaStore, file) => {

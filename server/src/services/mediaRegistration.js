@@ -5,11 +5,11 @@ import {
   MIME_TYPES_BY_KIND,
 } from '@doorstep/domain/media.js';
 import {pickDefined} from '../collections.js';
-import {runTransaction} from '../database/queries.js';
+import {runPrepared, runTransaction} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {lockCaseForOfficer} from './caseAccess.js';
 import {recordCaseChange} from './caseChanges.js';
-import {getUploadProgress} from './mediaFiles.js';
+import {getUploadProgress, selectFiles} from './mediaFiles.js';
 
 const parseFile = ({
   id,
@@ -60,9 +60,10 @@ const assertSessionInCase = async (transaction, {sessionId, caseId}) => {
 /** Inserts `file`, with its media record when that is new. For a repeat, returns the stored row. */
 const insertFileOnce = async (transaction, officer, input, file) => {
   const loanCase = await lockCaseForOfficer(transaction, officer, input.caseId);
-  const storedRows = await transaction('media')
-    .join('mediaFiles', 'mediaFiles.mediaId', 'media.id')
-    .where({id: input.id});
+  const storedRows = await runPrepared(
+    transaction,
+    selectFiles(transaction, input.id),
+  );
   const [storedMedia] = storedRows;
   const storedFile = storedRows.find(row => row.chunkIndex === file.chunkIndex);
 

@@ -1,4 +1,5 @@
 import {MAX_FILE_BYTES} from '@doorstep/domain/media.js';
+import {runPrepared} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {lockCaseForOfficer} from './caseAccess.js';
 import {recordCaseChange} from './caseChanges.js';
@@ -6,9 +7,12 @@ import {createFileVerifier} from './fileVerifier.js';
 import {getFileKey, getUploadProgress, selectFile} from './mediaFiles.js';
 
 const getOwnFile = async (database, officer, {mediaId, chunkIndex}) => {
-  const file = await selectFile(database, mediaId, chunkIndex).where({
-    officerId: officer.id,
-  });
+  const [file] = await runPrepared(
+    database,
+    selectFile(database, mediaId, chunkIndex).where({
+      officerId: officer.id,
+    }),
+  );
   if (!file) {
     throw errors.notFound('Media file');
   }
@@ -86,11 +90,12 @@ const markFileStored = (database, officer, file) =>
       officer,
       file.caseId,
     );
-    const updatedCount = await transaction('mediaFiles')
+    const update = transaction('mediaFiles')
       .where({mediaId, chunkIndex, remoteKey: null})
       .whereExists(transaction('media').where({id: mediaId, deleted: false}))
-      .update({remoteKey: getFileKey(file)});
-    if (updatedCount === 0) {
+      .update({remoteKey: getFileKey(file)}, ['mediaId']);
+    const updatedRows = await runPrepared(transaction, update);
+    if (updatedRows.length === 0) {
       return false;
     }
     await recordCaseChange(transaction, officer, loanCase, {

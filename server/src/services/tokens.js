@@ -1,4 +1,4 @@
-import {addSecondsToNow} from '../database/queries.js';
+import {addSecondsToNow, runPrepared} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {createUserActor} from './actors.js';
 import {writeAuditEntry} from './audit.js';
@@ -42,7 +42,10 @@ const selectValidToken = (database, token) =>
     .first('users.id', 'orgId', 'name', 'role', 'signInId', 'generation');
 
 const authenticateUser = async (database, token, kind) => {
-  const user = await selectValidToken(database, token).where({kind});
+  const [user] = await runPrepared(
+    database,
+    selectValidToken(database, token).where({kind}),
+  );
   return user ? createUserActor(user) : null;
 };
 
