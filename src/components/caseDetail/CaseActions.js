@@ -1,26 +1,24 @@
 import {useTranslation} from 'react-i18next';
-import {View, useWindowDimensions} from 'react-native';
+import {View} from 'react-native';
 
 import Button from '@components/buttons/Button';
 import ForwardPanel from '@components/forwarding/ForwardPanel';
+import {useIsCompact} from '@hooks/useIsCompact';
 import {useTheme} from '@providers/ThemeProvider';
 
 import CompleteCaseButton from './CompleteCaseButton';
-
-/** With large text, the two buttons wrap instead of breaking their words. */
-const MIN_BUTTON_WIDTH = 110;
 
 /** The pinned actions of a case that is with its officer. */
 const CaseActions = ({loanCase, canStartVisit, onStartVisit}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {fontScale} = useWindowDimensions();
+  const isCompact = useIsCompact();
 
   if (loanCase.status === 'completed') {
     return <ForwardPanel loanCase={loanCase} />;
   }
   if (loanCase.status === 'in_progress') {
-    const buttonStyle = {flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale};
+    const buttonStyle = isCompact ? tw`max-w-full grow` : tw`flex-1`;
     return (
       <View style={tw`flex-row flex-wrap gap-x-3 gap-y-2`}>
         <Button

@@ -58,7 +58,7 @@ const EmiResultCard = ({terms}) => {
           {t(`emi.${name}`)}
         </AppText>
       </View>
-      <AppText variant={dotColor ? 'value' : 'cardTitle'}>
+      <AppText variant={dotColor ? 'value' : 'cardTitle'} style={tw`ml-auto`}>
         {formatAmount(name)}
       </AppText>
     </View>

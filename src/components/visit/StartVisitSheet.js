@@ -73,11 +73,13 @@ const StartVisitSheet = ({loanCase, onClose}) => {
         style={tw`rounded-card`}
       />
       <LocationSearchRow location={location} onCancel={closeUnlessStarting} />
-      <InfoRow
-        icon="microphone-outline"
-        title={t('visit.start.consentTitle')}
-        caption={t('visit.start.consentQuestion')}
-      />
+      {location.status !== 'unavailable' && (
+        <InfoRow
+          icon="microphone-outline"
+          title={t('visit.start.consentTitle')}
+          caption={t('visit.start.consentQuestion')}
+        />
+      )}
       {warningKey && (
         <Notice icon="information-outline" message={t(warningKey)} />
       )}

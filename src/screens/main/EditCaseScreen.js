@@ -21,7 +21,7 @@ const MAX_PHONE_LENGTH = 32;
 
 const EditCaseScreen = ({loanCase}) => {
   const {t} = useTranslation();
-  const {formatMoney, formatExactMoney} = useFormatters();
+  const {formatExactMoney} = useFormatters();
   const {form, terms, isSaving, ...discard} = useCaseForm(loanCase);
   return (
     <Screen
@@ -68,10 +68,7 @@ const EditCaseScreen = ({loanCase}) => {
           autoCorrect={false}
           maxLength={TEXT_LIMITS.dealNumber}
         />
-        <LoanFields
-          amountLabel={t('caseDetail.loan.amount')}
-          amountHint={terms && formatMoney(terms.loanAmount)}
-        />
+        <LoanFields amountLabel={t('caseDetail.loan.amount')} />
       </FormikProvider>
       {terms && (
         <Notice

@@ -31,7 +31,7 @@ const PhotoViewer = ({loanCase, photos, initialId}) => {
       <IconButton
         icon={`chevron-${edge}`}
         label={t(`media.viewer.${direction}`)}
-        style={tw`absolute bottom-2 ${edge}-3.5`}
+        style={tw`absolute top-1/2 -mt-6 ${edge}-3.5`}
         onPress={() => {
           pagerRef.current.setIndex(nextIndex);
           setPagerIndex(nextIndex);

@@ -74,7 +74,7 @@ const SessionDetailScreen = ({loanCase, navigation, route}) => {
       <Button
         label={t('session.openCase')}
         icon="clipboard-text-outline"
-        variant="neutral"
+        variant="secondary"
         onPress={() =>
           navigation.navigate(SCREENS.caseDetail, {caseId}, {pop: true})
         }

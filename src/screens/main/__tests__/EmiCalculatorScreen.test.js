@@ -57,6 +57,14 @@ test.each([
   },
 );
 
+test('groups the digits of the principal once it is typed', async () => {
+  await openCalculator({Principal: '350000'});
+
+  expect(
+    screen.getByText('3,50,000', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
 test('a preset sets the tenure', async () => {
   const app = await openCalculator({});
 

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import RecordingPanel from '@components/visit/RecordingPanel';
 import {selectCaseSessions} from '@redux/selectors/evidence';
 
 import {buildCase} from '../../../../test/support/buildRecords';
@@ -28,6 +29,17 @@ test('the timer ignores a jump of the wall clock', async () => {
   await app.advance(60_000);
 
   expect(screen.getByRole('timer', {name: /^1:\d\d$/})).toBeOnTheScreen();
+});
+
+test('the timer and the level meter do not render the screen again', async () => {
+  const app = await openVisit();
+  // Each render of the screen creates a new props object.
+  const getPanelProps = () => screen.UNSAFE_getByType(RecordingPanel).props;
+  const initialProps = getPanelProps();
+
+  await app.advance(5000);
+
+  expect(getPanelProps()).toBe(initialProps);
 });
 
 test('shows the location check', async () => {
