@@ -1,23 +1,26 @@
 import {createSingleFlight} from '@utils/concurrency';
 import {createChunkWatcher} from './chunkWatcher';
 import {createGapDetector} from './gapDetector';
+import {createGapLog} from './gapLog';
 import {calculateRms, toMeterLevel} from './pcm';
 import {readStorageLevel} from './storageLevel';
 
 /** With the time of one flush, this bounds the audio that a crash loses. */
 const FLUSH_INTERVAL_MS = 1000;
 const STATUS_INTERVAL_MS = 500;
+
+/** A gap is logged while it lasts, so that a kill during it leaves it logged. */
 const OPEN_GAP_INTERVAL_MS = 5000;
 
 /**
  * Runs the recorder for one visit: its chunks, recovery audio, gaps and free space.
- * `listener` is `{onLevel, onStatusChange, onGap, onStorageChange}`.
- * `onGap` repeats for a gap that lasts, so that a kill during it leaves it logged.
+ * `listener` is `{onLevel, onStatusChange, onGapsChange, onStorageChange}`.
  */
 export const createAudioCapture = ({services, recordStore, listener}) => {
   const {appState, clock, files, recorder} = services;
   const chunkWatcher = createChunkWatcher({services, recordStore});
   const gapDetector = createGapDetector();
+  const gapLog = createGapLog(listener.onGapsChange);
   let startedMonotonicMs;
   let status = 'recording';
   let lastFlushMs = 0;
@@ -42,7 +45,7 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
     lastOpenGapCheckMs = elapsedMs;
     const openGap = gapDetector.getOpenGap(elapsedMs);
     if (openGap) {
-      listener.onGap(openGap);
+      gapLog.putGap(openGap);
     }
   };
 
@@ -69,6 +72,15 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
     });
   });
 
+  const handleSound = ({samples, sampleRate}, elapsedMs) => {
+    const gap = gapDetector.reportSound(elapsedMs);
+    if (gap) {
+      gapLog.putGap(gap);
+      updateStatus();
+    }
+    gapLog.reportSound(elapsedMs, (samples.length / sampleRate) * 1000);
+  };
+
   const handleBuffer = buffer => {
     chunkWatcher.addBuffer(buffer);
     if (!isMonitoring) {
@@ -76,10 +88,8 @@ export const createAudioCapture = ({services, recordStore, listener}) => {
     }
     const elapsedMs = getElapsedMs();
     const rms = calculateRms(buffer.samples);
-    const gap = rms > 0 && gapDetector.reportSound(elapsedMs);
-    if (gap) {
-      listener.onGap(gap);
-      updateStatus();
+    if (rms > 0) {
+      handleSound(buffer, elapsedMs);
     }
     listener.onLevel(toMeterLevel(rms));
     if (elapsedMs - lastFlushMs >= FLUSH_INTERVAL_MS) {

@@ -25,11 +25,8 @@ export const createRunningVisit = context => {
     return showVisitNotification(notifications, status, startedAtMs);
   };
 
-  const handleGap = gap => {
-    audioGaps = [
-      ...audioGaps.filter(({offsetMs}) => offsetMs !== gap.offsetMs),
-      gap,
-    ];
+  const saveGaps = gaps => {
+    audioGaps = gaps;
     // This copy is for crash recovery; the session's end stores `audioGaps` again.
     recordStore
       .update(({meta}) => [putRecord('meta', {...meta.visit, audioGaps})])
@@ -41,7 +38,7 @@ export const createRunningVisit = context => {
     recordStore,
     listener: {
       onLevel: listener.onLevel,
-      onGap: handleGap,
+      onGapsChange: saveGaps,
       onStatusChange: status => {
         listener.onChange({status});
         // The service keeps running with its previous text, and the screen has the status.
