@@ -1,9 +1,10 @@
 import {normalizePhone} from '@domain/phone';
-import {selectIsSignedIn} from '@redux/selectors/app';
+import {selectIsSignedIn, selectLaunchPhase} from '@redux/selectors/app';
 import {selectAssignedCases} from '@redux/selectors/cases';
 import {selectRecentSessions} from '@redux/selectors/evidence';
 import {selectRunningSession} from '@redux/selectors/visit';
 import {requestCode, signOut} from '@redux/thunks/auth';
+import {launchApp} from '@redux/thunks/launch';
 import {fetchCaseMedia} from '@redux/thunks/media';
 import {syncCases} from '@redux/thunks/sync';
 import {endVisit, startVisit} from '@redux/thunks/visit';
@@ -72,6 +73,19 @@ describe('a typed phone number', () => {
       code: 'not_registered',
     });
   });
+});
+
+test('a sign-in whose records cannot be opened shows the recovery screen, and a retry finishes it', async () => {
+  const phone = createPhone();
+  await phone.launch();
+  await phone.update({failingOperations: ['storage.setMany']});
+  await signIn(phone, await createOfficer());
+  expect(phone.select(selectLaunchPhase)).toBe('loadFailed');
+
+  await phone.update({failingOperations: []});
+  await phone.dispatch(launchApp());
+
+  expect(phone.select(selectIsSignedIn)).toBe(true);
 });
 
 describe('refreshing the token', () => {

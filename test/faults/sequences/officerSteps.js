@@ -8,7 +8,7 @@ import {deleteMedia} from '@redux/thunks/media';
 import {retryJobs} from '@redux/thunks/uploads';
 import {endVisit, startVisit} from '@redux/thunks/visit';
 import {attachPdf, signIn, takePhoto} from '../support/officer';
-import {startSync} from './world';
+import {relaunchIfStopped, startSync} from './world';
 
 const RETRY_COUNT = 4;
 
@@ -75,6 +75,7 @@ const deleteItem = async ({phone, ledger}, {caseId, choice}) => {
 /** The first officer signs in three times out of four. */
 const signInOfficer = async (world, {choice}) => {
   await signIn(world.phone, world.officers[choice % 4 === 3 ? 1 : 0]);
+  await relaunchIfStopped(world);
   await startSync(world);
 };
 
