@@ -6,3 +6,5 @@ export const PERMISSION_ICONS = {
 };
 
 export const PERMISSION_NAMES = Object.keys(PERMISSION_ICONS);
+
+export const CAMERA_PERMISSIONS = ['camera'];

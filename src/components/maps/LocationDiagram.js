@@ -11,8 +11,9 @@ import {formatCoordinates} from '@utils/formatCoordinates';
 /** Wider than any screen, so that the drawing is cropped and never scaled. */
 const CANVAS_WIDTH = 1400;
 const CONTENT_WIDTH = 220;
-const VERTICAL_PADDING = 18;
-const CAPTION_HEIGHT = 14;
+// The paddings leave room for the pin above its point, and for the captions.
+const TOP_PADDING = 26;
+const BOTTOM_PADDING = 30;
 const GRID_STEP = 25;
 const PIN_PATH =
   'M0 2C-3-2-9-8-9-14a9 9 0 0 1 18 0C9-8 3-2 0 2zM0-17.5a3.5 3.5 0 1 0 0 7 3.5 3.5 0 0 0 0-7z';
@@ -31,12 +32,12 @@ const calculateLayout = ({eastM, northM}, radiusM, height) => {
   const northEdgeM = Math.max(radiusM, northM);
   const scale = Math.min(
     CONTENT_WIDTH / (eastEdgeM - westEdgeM),
-    (height - 2 * VERTICAL_PADDING - CAPTION_HEIGHT) /
-      (northEdgeM - southEdgeM),
+    (height - TOP_PADDING - BOTTOM_PADDING) / (northEdgeM - southEdgeM),
   );
   return {
     pinX: (-(westEdgeM + eastEdgeM) / 2) * scale,
-    pinY: ((southEdgeM + northEdgeM) * scale - CAPTION_HEIGHT) / 2,
+    pinY:
+      ((southEdgeM + northEdgeM) * scale + TOP_PADDING - BOTTOM_PADDING) / 2,
     radius: radiusM * scale,
     offsetX: eastM * scale,
     offsetY: -northM * scale,

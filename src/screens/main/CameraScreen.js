@@ -8,13 +8,12 @@ import DarkScreen from '@components/layout/DarkScreen';
 import Screen from '@components/layout/Screen';
 import GeotagStatus from '@components/media/GeotagStatus';
 import PhotoTagFields from '@components/media/PhotoTagFields';
+import {CAMERA_PERMISSIONS} from '@constants/permissions';
 import {useCamera} from '@hooks/media/useCamera';
 import {usePermissions} from '@hooks/usePermissions';
 import {useRunningSession} from '@hooks/visit/useRunningSession';
 import {useServices} from '@providers/ServicesProvider';
 import {useTheme} from '@providers/ThemeProvider';
-
-const CAMERA_PERMISSIONS = ['camera'];
 
 const SessionCamera = ({session, initialSection}) => {
   const {tw} = useTheme();

@@ -13,6 +13,7 @@ import AttachDocumentSheet from '@components/media/AttachDocumentSheet';
 import DocumentsCard from '@components/media/DocumentsCard';
 import GalleryImportSheet from '@components/media/GalleryImportSheet';
 import PhotoStrip from '@components/media/PhotoStrip';
+import CameraPermissionNotice from '@components/visit/CameraPermissionNotice';
 import EndVisitButton from '@components/visit/EndVisitButton';
 import LocationResult from '@components/visit/LocationResult';
 import RecordingPanel from '@components/visit/RecordingPanel';
@@ -72,6 +73,7 @@ const RunningVisit = ({session}) => {
       <AppText role="heading" variant="cardTitle" style={tw`mt-1`}>
         {t('visit.takePhoto')}
       </AppText>
+      <CameraPermissionNotice />
       <SectionButtons photos={photos} />
       <Columns>
         <Button

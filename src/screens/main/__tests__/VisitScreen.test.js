@@ -72,6 +72,15 @@ test.each(['android', 'ios'])(
   },
 );
 
+test('says that the camera is not allowed, until it is', async () => {
+  const app = await openVisit({deviceState: {permissions: {camera: 'denied'}}});
+  await screen.findByText(/can't use the camera yet/);
+
+  await app.press('Allow the camera');
+
+  expect(screen.queryByText(/can't use the camera yet/)).toBeNull();
+});
+
 test('says when no sound arrives', async () => {
   const app = await openVisit();
 
