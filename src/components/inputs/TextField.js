@@ -8,13 +8,17 @@ import {useTheme} from '@providers/ThemeProvider';
 import BareInput from './BareInput';
 import FieldError from './FieldError';
 
-/** Remaining props, `ref` included, go to the TextInput. */
+/**
+ * `displayValue`, such as a grouped amount, covers the typed text while the field has no focus.
+ * Remaining props, `ref` included, go to the TextInput.
+ */
 const TextField = ({
   label,
   error,
   hint,
   icon,
   suffix,
+  displayValue,
   style,
   onFocus,
   onBlur,
@@ -43,16 +47,29 @@ const TextField = ({
           Boolean(error) && 'border-danger',
         )}>
         {icon && <Icon name={icon} color="textMuted" />}
-        <BareInput
-          variant={inputProps.multiline ? 'body' : 'value'}
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          style={inputProps.multiline && tw`max-h-40 min-h-24 py-3`}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          {...inputProps}
-        />
+        <View style={tw`flex-1 flex-row self-stretch`}>
+          <BareInput
+            variant={inputProps.multiline ? 'body' : 'value'}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+            style={inputProps.multiline && tw`max-h-40 min-h-24 py-3`}
+            onFocus={handleFocus}
+            onBlur={handleBlur}
+            {...inputProps}
+          />
+          {displayValue && !isFocused ? (
+            <View
+              aria-hidden
+              style={tw.style('absolute inset-0 justify-center bg-surface', {
+                pointerEvents: 'none',
+              })}>
+              <AppText variant="value" numberOfLines={1}>
+                {displayValue}
+              </AppText>
+            </View>
+          ) : null}
+        </View>
         {suffix && (
           <AppText variant="detailStrong" color="textMuted">
             {suffix}

@@ -2,7 +2,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 
 import Button from '@components/buttons/Button';
 import EmptyState from '@components/feedback/EmptyState';
@@ -14,7 +14,7 @@ import InterruptedVisitNotice from '@components/visit/InterruptedVisitNotice';
 import {useCaseSync} from '@hooks/data/useServerState';
 import {useAsyncAction} from '@hooks/useAsyncAction';
 import {useTheme} from '@providers/ThemeProvider';
-import {selectSyncedAt} from '@redux/selectors/app';
+import {selectIsSignedIn, selectSyncedAt} from '@redux/selectors/app';
 import {getErrorMessage} from '@utils/toasts';
 
 import Screen from './Screen';
@@ -33,9 +33,14 @@ const TabScreen = ({
   const {tw, colors} = useTheme();
   const hasSynced = useSelector(selectSyncedAt) !== null;
   const sync = useCaseSync();
-  const [refresh, isRefreshing] = useAsyncAction(() =>
-    sync.refresh({throwOnError: true}),
-  );
+  const store = useStore();
+  const [refresh, isRefreshing] = useAsyncAction(async () => {
+    const {error} = await sync.refresh();
+    // The sign-in screen explains an expired sign-in itself.
+    if (error && selectIsSignedIn(store.getState())) {
+      throw error;
+    }
+  });
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -44,7 +49,7 @@ const TabScreen = ({
       return emptyState;
     }
     if (!sync.error) {
-      return <ListSkeleton />;
+      return <ListSkeleton hasToolbar={toolbar !== undefined} />;
     }
     return (
       <EmptyState

@@ -8,8 +8,18 @@ import Card from '@components/cards/Card';
 import ProgressBar from '@components/feedback/ProgressBar';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
-import {selectSentBytes} from '@redux/selectors/jobs';
+import {countJobs, selectSentBytes} from '@redux/selectors/jobs';
 import {sumBy} from '@utils/collections';
+
+const describeIdleQueue = (items, t) => {
+  const {pendingCount, failedCount} = countJobs(items);
+  return [
+    pendingCount > 0 && t('uploads.pendingCount', {count: pendingCount}),
+    failedCount > 0 && t('uploads.state.failed', {count: failedCount}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
 
 /** Done jobs are not stored, so progress counts from the longest queue since mounting. */
 const QueueSummary = ({items}) => {
@@ -35,7 +45,7 @@ const QueueSummary = ({items}) => {
   );
   const title = activeItem
     ? t('uploads.uploading', {number: doneCount + 1, total: totalCount})
-    : t('uploads.pendingCount', {count: items.length});
+    : describeIdleQueue(items, t);
 
   return (
     <Card style={tw`gap-2`}>

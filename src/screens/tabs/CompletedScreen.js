@@ -4,27 +4,38 @@ import {useSelector} from 'react-redux';
 import CompletedCaseCard from '@components/cards/CompletedCaseCard';
 import EmptyState from '@components/feedback/EmptyState';
 import TabScreen from '@components/layout/TabScreen';
-import {selectCompletedCases} from '@redux/selectors/cases';
+import {selectCompletedCases, selectLockReason} from '@redux/selectors/cases';
 
 const renderCase = ({item}) => <CompletedCaseCard loanCase={item} />;
 
-const summarizeCases = (cases, t) =>
-  ['completed', 'forwarded']
-    .map(status => ({
-      status,
-      count: cases.filter(loanCase => loanCase.status === status).length,
-    }))
-    .filter(({count}) => count > 0)
-    .map(({status, count}) => t(`lists.completed.summary.${status}`, {count}))
+const summarizeCounts = (countsByStatus, t) =>
+  Object.entries(countsByStatus)
+    .filter(([, count]) => count > 0)
+    .map(([status, count]) => t(`lists.completed.summary.${status}`, {count}))
     .join(' · ') || null;
 
 const CompletedScreen = () => {
   const {t} = useTranslation();
   const cases = useSelector(selectCompletedCases);
+  // A case whose forward is queued is locked, and needs nothing more from the officer.
+  const unforwardedCount = useSelector(
+    state =>
+      cases.filter(
+        ({id, status}) =>
+          status === 'completed' && !selectLockReason(state, id),
+      ).length,
+  );
+  const forwardedCount = cases.filter(
+    ({status}) => status === 'forwarded',
+  ).length;
+
   return (
     <TabScreen
       title={t('lists.completed.title')}
-      summary={summarizeCases(cases, t)}
+      summary={summarizeCounts(
+        {completed: unforwardedCount, forwarded: forwardedCount},
+        t,
+      )}
       items={cases}
       renderItem={renderCase}
       emptyState={

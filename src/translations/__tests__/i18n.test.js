@@ -36,9 +36,9 @@ describe('without Intl.PluralRules, as on Hermes', () => {
   afterEach(() => jest.restoreAllMocks());
 
   test.each([
-    [0, '0 days'],
-    [1, '1 day'],
-    [2, '2 days'],
+    [0, '0\u00a0days'],
+    [1, '1\u00a0day'],
+    [2, '2\u00a0days'],
   ])('a count of %i gives "%s"', (count, expectedText) => {
     jest.spyOn(Intl, 'PluralRules').mockImplementation(() => {
       throw new TypeError('Intl.PluralRules is not a constructor');

@@ -133,7 +133,7 @@ test('the subtitle refreshes the list', async () => {
 
 test('a failed refresh says why', async () => {
   const {api, press} = await renderApp();
-  api.routes['GET /cases'] = respondWithError(503, 'server_error');
+  api.routes['GET /cases'] = respondWithError(500, 'internal_error');
 
   await press('Refresh, Updated just now');
 

@@ -122,3 +122,13 @@ test('an accepted case has its chip and no action', async () => {
     screen.queryByRole('button', {name: 'Forward to committee'}),
   ).toBeNull();
 });
+
+test('a queued forward no longer counts as one to forward', async () => {
+  const app = await openCompleted({deviceState: {isConnected: false}});
+  await screen.findByText('1 to forward');
+
+  await forwardCase(app);
+  await screen.findByText(/^Queued\./);
+
+  expect(screen.queryByText('1 to forward')).toBeNull();
+});
