@@ -21,6 +21,8 @@ const DEFAULT_STATE = {
   isAppActive: true,
   isConnected: true,
   isCallActive: false,
+  /** The recorder delivers silence with no interruption event, as when another app has the microphone. */
+  isMicrophoneMuted: false,
   isBatteryOptimized: false,
   /** `{lat, lng}`, or null for no fix. */
   position: {lat: 12.9716, lng: 77.5946},

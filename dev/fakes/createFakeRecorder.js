@@ -30,7 +30,7 @@ export const createFakeRecorder = context => {
   };
 
   const deliverBuffer = () => {
-    const isSilent = isSilenced();
+    const isSilent = state.get().isMicrophoneMuted || isSilenced();
     const amplitude = isSilent ? 0 : calculateAmplitude(recording.bufferCount);
     recording.writer.write(BUFFER_DURATION_MS, isSilent);
     recording.onBuffer({
