@@ -6,6 +6,7 @@ import {assertMigrated, connectDatabase} from './database/connect.js';
 import {readEnvironment} from './environment.js';
 import {SetupError} from './errors.js';
 import {startListener} from './http/listen.js';
+import {createMessageClasses} from './http/messageClasses.js';
 import {createLogger} from './logger.js';
 import {scheduleCleanup} from './services/cleanup.js';
 import {parseSettings} from './settings.js';
@@ -25,7 +26,10 @@ const serveUntilSignal = async settings => {
     limits: settings.limits,
     trustProxy: settings.trustProxy,
   });
-  const listener = await startListener(app, settings.listener);
+  const listener = await startListener(app, {
+    ...settings.listener,
+    messageClasses: createMessageClasses(app),
+  });
   const stopCleanup = scheduleCleanup({database, mediaStore, logger});
   const signal = Promise.race([
     once(process, 'SIGTERM'),

@@ -17,15 +17,17 @@ const SERVER_OPTIONS = {
 
 /**
  * Serves `app` over HTTPS with `tls` (`{key, cert}`), or over HTTP for a trusted proxy.
+ * `messageClasses` is the result of `createMessageClasses` for an Express `app`.
  * `close(graceMs)` lets running requests finish, then cuts the remaining connections.
  */
 export const startListener = async (
   app,
-  {host = '127.0.0.1', port = 0, tls} = {},
+  {host = '127.0.0.1', port = 0, tls, messageClasses} = {},
 ) => {
+  const options = {...SERVER_OPTIONS, ...messageClasses};
   const server = tls
-    ? https.createServer({...SERVER_OPTIONS, ...tls}, app)
-    : http.createServer(SERVER_OPTIONS, app);
+    ? https.createServer({...options, ...tls}, app)
+    : http.createServer(options, app);
   server.setTimeout(INACTIVITY_TIMEOUT_MS);
 
   try {

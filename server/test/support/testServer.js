@@ -6,6 +6,7 @@ import {createFileMediaStore} from '../../src/adapters/fileMediaStore.js';
 import {createApp} from '../../src/createApp.js';
 import {createTemporaryDatabase} from '../../src/database/temporaryDatabase.js';
 import {startListener} from '../../src/http/listen.js';
+import {createMessageClasses} from '../../src/http/messageClasses.js';
 import {DEFAULT_LIMITS} from '../../src/limits.js';
 import {createLogger} from '../../src/logger.js';
 import {generateSecureOtpCode} from '../../src/services/otp.js';
@@ -29,13 +30,10 @@ export const startInstance = async (
     smsGateway: {send: async message => sentMessages.push(message)},
     logger: createLogger('info', {write: line => logLines.push(line)}),
   };
-  const listener = await startListener(
-    createApp({
-      ...parts,
-      trustProxy: 'loopback',
-      ...appOptions,
-    }),
-  );
+  const app = createApp({...parts, trustProxy: 'loopback', ...appOptions});
+  const listener = await startListener(app, {
+    messageClasses: createMessageClasses(app),
+  });
   return {
     ...parts,
     ...listener,
