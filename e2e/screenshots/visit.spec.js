@@ -84,7 +84,10 @@ test('running visit', async ({page, device, capture}) => {
   await device.update({isCallActive: true});
   await expect(getVisibleText(page, 'Paused for a phone call')).toBeVisible();
   await capture('visit-call');
-  await device.update({isCallActive: false, freeBytes: 30 * MEBIBYTE});
+  await device.update({isCallActive: false, isMicrophoneMuted: true});
+  await expect(getVisibleText(page, 'No sound')).toBeVisible();
+  await capture('visit-silent');
+  await device.update({isMicrophoneMuted: false, freeBytes: 30 * MEBIBYTE});
   await expect(getVisibleText(page, 'Storage is almost full')).toBeVisible();
   await capture('visit-storage-low');
 
@@ -121,8 +124,11 @@ test('camera', async ({page, device, capture}) => {
 test('camera denied', async ({page, device, capture}) => {
   await device.update({permissions: {camera: 'blocked'}});
   await startVisit({page, device}, loanCase);
+  await capture('visit-camera-denied');
   await openCamera(page, 'Business');
-  await expect(getVisibleText(page, 'Allow the camera')).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Allow the camera'}),
+  ).toBeVisible();
   await capture('camera-denied');
 });
 
