@@ -10,9 +10,16 @@ export const createFakeNotifications = ({state, clock, recordEvent}) => {
   return {
     service: {
       showVisit: async notification => {
-        if (state.get().platform === 'android') {
-          setNotification(notification);
+        const {platform, isAppActive} = state.get();
+        if (platform !== 'android') {
+          return;
         }
+        if (!visibleNotification && !isAppActive) {
+          throw new Error(
+            'A foreground service cannot start while isAppActive is false',
+          );
+        }
+        setNotification(notification);
       },
       hideVisit: async () => {
         if (visibleNotification) {
