@@ -7,23 +7,27 @@ import {useServices} from './ServicesProvider';
 
 const FormattersContext = createContext(null);
 
-/** Returns the functions of `createFormatters`, for the current language and currency. */
+/** Returns the current `language`, and the functions of `createFormatters` for it and the currency. */
 export const useFormatters = () => useContext(FormattersContext);
 
 /** Shares one set of Intl objects, which are slow to construct on Hermes. */
 const FormattersProvider = ({currencyCode, children}) => {
   const {t, i18n} = useTranslation();
+  const language = i18n.resolvedLanguage;
   const {device, clock} = useServices();
   const formatters = useMemo(() => {
     const {countryCode, uses24HourClock} = device.getLocale();
-    return createFormatters({
-      locale: `${i18n.resolvedLanguage}-${countryCode}`,
-      currencyCode,
-      uses24HourClock,
-      t,
-      getTimeMs: clock.getTimeMs,
-    });
-  }, [clock, currencyCode, device, i18n.resolvedLanguage, t]);
+    return {
+      language,
+      ...createFormatters({
+        locale: `${language}-${countryCode}`,
+        currencyCode,
+        uses24HourClock,
+        t,
+        getTimeMs: clock.getTimeMs,
+      }),
+    };
+  }, [clock, currencyCode, device, language, t]);
 
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 };
