@@ -13,11 +13,11 @@ beforeEach(async () => {
   lender = await createLender(server);
 });
 
-const create = (fields, {administrator, officer} = lender) =>
+const createCase = (fields, {administrator, officer} = lender) =>
   administrator.post('/back-office/cases', buildCase(officer, fields));
 
 test('a new case is assigned and has its EMI', async () => {
-  expect((await create()).body).toMatchObject({
+  expect((await createCase()).body).toMatchObject({
     officerId: lender.officer.id,
     status: 'assigned',
     emi: '8884.88',
@@ -28,7 +28,7 @@ test('a new case is assigned and has its EMI', async () => {
 test('a deal number is unique in its organization', async () => {
   await createAssignedCase(lender, {dealNumber: 'DL-1'});
 
-  const response = await create({dealNumber: ' DL-1 '});
+  const response = await createCase({dealNumber: ' DL-1 '});
 
   expect([response.status, response.body.code]).toEqual([
     409,
@@ -40,12 +40,12 @@ test('another organization can use the same deal number', async () => {
   await createAssignedCase(lender, {dealNumber: 'DL-1'});
 
   expect(
-    (await create({dealNumber: 'DL-1'}, await createLender(server))).status,
+    (await createCase({dealNumber: 'DL-1'}, await createLender(server))).status,
   ).toBe(201);
 });
 
 test('a staff member cannot be the assignee', async () => {
-  const response = await create({officerId: lender.firstAdministrator.id});
+  const response = await createCase({officerId: lender.firstAdministrator.id});
 
   expect(response.body.fields).toEqual({
     officerId: 'Choose an active officer.',
@@ -53,7 +53,7 @@ test('a staff member cannot be the assignee', async () => {
 });
 
 test('every invalid field is reported at once', async () => {
-  const response = await create({borrowerName: '', ratePct: '51'});
+  const response = await createCase({borrowerName: '', ratePct: '51'});
 
   expect(response.body.fields).toEqual({
     borrowerName: 'Enter 1 to 120 characters.',

@@ -25,15 +25,15 @@ beforeEach(async () => {
   officer = lender.officer;
 });
 
-const sync = async (since, client = officer) =>
+const syncCases = async (since, client = officer) =>
   (await client.get('/cases').query({since}).expect(200)).body;
 const listIds = records => records.map(({id}) => id);
 
 test('an unchanged sync is empty and keeps its cursor', async () => {
   await createAssignedCase(lender);
-  const {nextSince} = await sync();
+  const {nextSince} = await syncCases();
 
-  expect(await sync(nextSince)).toEqual({
+  expect(await syncCases(nextSince)).toEqual({
     cases: [],
     removedCaseIds: [],
     nextSince,
@@ -44,10 +44,10 @@ test('an unchanged sync is empty and keeps its cursor', async () => {
 test('a sync has only the cases that changed since the cursor', async () => {
   const editedCase = await createAssignedCase(lender);
   await createAssignedCase(lender);
-  const {nextSince} = await sync();
+  const {nextSince} = await syncCases();
   await officer.put(`/cases/${editedCase.id}`, {ratePct: '9'});
 
-  expect(listIds((await sync(nextSince)).cases)).toEqual([editedCase.id]);
+  expect(listIds((await syncCases(nextSince)).cases)).toEqual([editedCase.id]);
 });
 
 test('pages of 100 carry each case once', async () => {
@@ -58,8 +58,8 @@ test('pages of 100 carry each case once', async () => {
     inputs,
   );
 
-  const firstPage = await sync();
-  const secondPage = await sync(firstPage.nextSince);
+  const firstPage = await syncCases();
+  const secondPage = await syncCases(firstPage.nextSince);
 
   expect([
     firstPage.cases.length,
@@ -85,11 +85,11 @@ test('a change that commits late is not skipped', async () => {
     .put(`/cases/${otherCase.id}`, {ratePct: '8'})
     .then();
   await waitForLockWaiters(server, 1);
-  const {nextSince} = await sync();
+  const {nextSince} = await syncCases();
   await transaction.commit();
   await otherEdit;
 
-  expect(listIds((await sync(nextSince)).cases)).toEqual([
+  expect(listIds((await syncCases(nextSince)).cases)).toEqual([
     lateCase.id,
     otherCase.id,
   ]);
@@ -113,11 +113,11 @@ test.each([
   const loanCase = await createStartedCase(lender);
   const photo = buildPhoto(loanCase);
   await registerFile(officer, photo);
-  const before = await sync();
+  const before = await syncCases();
 
   await change(loanCase, photo);
 
-  expect((await sync(before.nextSince)).cases[0].version).toBe(
+  expect((await syncCases(before.nextSince)).cases[0].version).toBe(
     before.cases[0].version + 1,
   );
 });
@@ -129,7 +129,7 @@ test('a case carries its sessions and media, deleted records included', async ()
   );
   await officer.delete(`/media/${photo.id}`);
 
-  const {cases} = await sync();
+  const {cases} = await syncCases();
 
   expect(listIds(cases[0].sessions)).toEqual([session.id]);
   expect(cases[0].media).toMatchObject([
@@ -141,7 +141,7 @@ test('a case carries its sessions and media, deleted records included', async ()
 test('an accepted case carries its sessions and no media', async () => {
   const {session} = await createCaseInStatus(lender, 'accepted');
 
-  expect((await sync()).cases).toMatchObject([
+  expect((await syncCases()).cases).toMatchObject([
     {sessions: [{id: session.id}], media: []},
   ]);
 });
@@ -149,21 +149,21 @@ test('an accepted case carries its sessions and no media', async () => {
 test("a returned case carries the reviewer's notes", async () => {
   await createCaseInStatus(lender, 'rework');
 
-  expect((await sync()).cases).toMatchObject([
+  expect((await syncCases()).cases).toMatchObject([
     {status: 'rework', reworkNotes: 'Retake the shop front.'},
   ]);
 });
 
 test('a reassigned case is removed from its former assignee', async () => {
   const loanCase = await createAssignedCase(lender);
-  const {nextSince} = await sync();
+  const {nextSince} = await syncCases();
   await assignCase(
     lender.administrator,
     loanCase,
     await signInNewOfficer(server, lender.orgId),
   );
 
-  expect(await sync(nextSince)).toMatchObject({
+  expect(await syncCases(nextSince)).toMatchObject({
     cases: [],
     removedCaseIds: [loanCase.id],
   });
@@ -178,7 +178,7 @@ test('a case that is assigned back is not listed as removed', async () => {
   );
   await assignCase(lender.administrator, loanCase, officer);
 
-  expect(await sync()).toMatchObject({
+  expect(await syncCases()).toMatchObject({
     cases: [{id: loanCase.id}],
     removedCaseIds: [],
   });
@@ -188,11 +188,11 @@ test("a former assignee's late evidence syncs to the new assignee", async () => 
   const loanCase = await createStartedCase(lender);
   const colleague = await signInNewOfficer(server, lender.orgId);
   await assignCase(lender.administrator, loanCase, colleague);
-  const {nextSince} = await sync(undefined, colleague);
+  const {nextSince} = await syncCases(undefined, colleague);
 
   await registerFile(officer, buildPhoto(loanCase));
 
-  expect((await sync(nextSince, colleague)).cases[0].media).toMatchObject([
+  expect((await syncCases(nextSince, colleague)).cases[0].media).toMatchObject([
     {officerId: officer.id},
   ]);
 });
@@ -202,5 +202,5 @@ test('a forced sync reaches a phone whose cursor and version are ahead of a rest
 
   await forceFullSync(server);
 
-  expect((await sync('5000')).cases[0].version).toBeGreaterThan(5000);
+  expect((await syncCases('5000')).cases[0].version).toBeGreaterThan(5000);
 });

@@ -14,7 +14,7 @@ beforeEach(async () => {
   officer = lender.officer;
 });
 
-const refresh = refreshToken =>
+const refreshTokens = refreshToken =>
   server.anonymous.post('/auth/refresh', {refreshToken});
 const syncWith = token => createClient([server.url], token).get('/cases');
 const editOfficer = fields =>
@@ -22,11 +22,9 @@ const editOfficer = fields =>
     .patch(`/back-office/officers/${officer.id}`, fields)
     .expect(200);
 const ageTokens = age =>
-  server
-    .database('tokens')
-    .update({
-      expiresAt: server.database.raw('expires_at - ?::interval', [age]),
-    });
+  server.database('tokens').update({
+    expiresAt: server.database.raw('expires_at - ?::interval', [age]),
+  });
 
 const signInAdministrator = async () => {
   const credentials = {
@@ -55,38 +53,40 @@ test.each([
   async (age, expectedStatus) => {
     await ageTokens(age);
 
-    expect((await refresh(officer.refreshToken)).status).toBe(expectedStatus);
+    expect((await refreshTokens(officer.refreshToken)).status).toBe(
+      expectedStatus,
+    );
   },
 );
 
 test('a refresh returns a working access token', async () => {
-  const {body} = await refresh(officer.refreshToken);
+  const {body} = await refreshTokens(officer.refreshToken);
 
   expect((await syncWith(body.accessToken)).status).toBe(200);
 });
 
 test('a refresh token works again when the response was lost', async () => {
-  await refresh(officer.refreshToken);
+  await refreshTokens(officer.refreshToken);
 
-  expect((await refresh(officer.refreshToken)).status).toBe(200);
+  expect((await refreshTokens(officer.refreshToken)).status).toBe(200);
 });
 
 test('the first of two successors works when the second was lost', async () => {
-  const {body} = await refresh(officer.refreshToken);
-  await refresh(officer.refreshToken);
+  const {body} = await refreshTokens(officer.refreshToken);
+  await refreshTokens(officer.refreshToken);
 
-  expect((await refresh(body.refreshToken)).status).toBe(200);
+  expect((await refreshTokens(body.refreshToken)).status).toBe(200);
 });
 
 test('using the successor revokes the previous refresh token', async () => {
-  const {body} = await refresh(officer.refreshToken);
-  await refresh(body.refreshToken);
+  const {body} = await refreshTokens(officer.refreshToken);
+  await refreshTokens(body.refreshToken);
 
-  expect((await refresh(officer.refreshToken)).status).toBe(401);
+  expect((await refreshTokens(officer.refreshToken)).status).toBe(401);
 });
 
 test('an access token is not a refresh token', async () => {
-  expect((await refresh(officer.token)).status).toBe(401);
+  expect((await refreshTokens(officer.token)).status).toBe(401);
 });
 
 test('a refresh token is not an access token', async () => {
@@ -113,7 +113,7 @@ test('signing out revokes both tokens', async () => {
     .expect(204);
 
   expect((await officer.get('/cases')).status).toBe(401);
-  expect((await refresh(officer.refreshToken)).status).toBe(401);
+  expect((await refreshTokens(officer.refreshToken)).status).toBe(401);
 });
 
 test('signing out with an unknown token succeeds', async () => {
@@ -134,7 +134,7 @@ test('reactivation does not revive earlier tokens', async () => {
   await editOfficer({active: false});
   await editOfficer({active: true});
 
-  expect((await refresh(officer.refreshToken)).status).toBe(401);
+  expect((await refreshTokens(officer.refreshToken)).status).toBe(401);
 });
 
 test('a new phone number signs the officer out', async () => {

@@ -13,13 +13,13 @@ beforeEach(async () => {
   administrator = lender.administrator;
 });
 
-const create = (collection, fields) =>
+const createUser = (collection, fields) =>
   administrator.post(`/back-office/${collection}`, {
     name: 'Dev Shah',
     phone: generatePhone(),
     ...fields,
   });
-const update = (collection, {id}, fields) =>
+const updateUser = (collection, {id}, fields) =>
   administrator.patch(`/back-office/${collection}/${id}`, fields);
 const listNames = async (collection, query) =>
   (
@@ -31,7 +31,7 @@ const listNames = async (collection, query) =>
 
 describe('officers', () => {
   test('are stored with a trimmed name and an E.164 number', async () => {
-    const {body} = await create('officers', {
+    const {body} = await createUser('officers', {
       name: ' Dev Shah ',
       phone: '0091 (97000) 12345',
     });
@@ -45,25 +45,27 @@ describe('officers', () => {
   });
 
   test("cannot share an active officer's number", async () => {
-    const response = await create('officers', {phone: lender.officer.phone});
+    const response = await createUser('officers', {
+      phone: lender.officer.phone,
+    });
 
     expect([response.status, response.body.code]).toEqual([409, 'phone_taken']);
   });
 
   test("can take over a deactivated officer's number", async () => {
-    await update('officers', lender.officer, {active: false});
+    await updateUser('officers', lender.officer, {active: false});
 
     expect(
-      (await create('officers', {phone: lender.officer.phone})).status,
+      (await createUser('officers', {phone: lender.officer.phone})).status,
     ).toBe(201);
   });
 
   test('cannot be reactivated while their number is in use', async () => {
-    await update('officers', lender.officer, {active: false});
-    await create('officers', {phone: lender.officer.phone});
+    await updateUser('officers', lender.officer, {active: false});
+    await createUser('officers', {phone: lender.officer.phone});
 
     expect(
-      (await update('officers', lender.officer, {active: true})).body.code,
+      (await updateUser('officers', lender.officer, {active: true})).body.code,
     ).toBe('phone_taken');
   });
 
@@ -74,37 +76,46 @@ describe('officers', () => {
     [{search: 'shah dev'}, ['Dev Shah']],
     [{page: 2, pageSize: 1}, ['Dev Shah']],
   ])('are listed with %j', async (query, expectedNames) => {
-    await create('officers');
-    await update('officers', lender.officer, {active: false});
+    await createUser('officers');
+    await updateUser('officers', lender.officer, {active: false});
 
     expect(await listNames('officers', query)).toEqual(expectedNames);
   });
 
   test('cannot be made staff through the staff route', async () => {
     expect(
-      (await update('staff', lender.officer, {role: 'administrator'})).status,
+      (await updateUser('staff', lender.officer, {role: 'administrator'}))
+        .status,
     ).toBe(404);
   });
 });
 
 describe('staff', () => {
   test('are listed apart from officers', async () => {
-    await create('staff', {role: 'reviewer'});
+    await createUser('staff', {role: 'reviewer'});
 
     expect(await listNames('staff')).toEqual(['Dev Shah', 'Meera Iyer']);
   });
 
   test('can have the number of their own officer account', async () => {
     expect(
-      (await create('staff', {role: 'reviewer', phone: lender.officer.phone}))
-        .status,
+      (
+        await createUser('staff', {
+          role: 'reviewer',
+          phone: lender.officer.phone,
+        })
+      ).status,
     ).toBe(201);
   });
 
   test.each([{active: false}, {role: 'reviewer'}])(
     'keep their last administrator against %j',
     async fields => {
-      const response = await update('staff', lender.firstAdministrator, fields);
+      const response = await updateUser(
+        'staff',
+        lender.firstAdministrator,
+        fields,
+      );
 
       expect([response.status, response.body.code]).toEqual([
         409,
@@ -114,13 +125,13 @@ describe('staff', () => {
   );
 
   test('keep one of two administrators who are deactivated at once', async () => {
-    const {body: secondAdministrator} = await create('staff', {
+    const {body: secondAdministrator} = await createUser('staff', {
       role: 'administrator',
     });
 
     const responses = await Promise.all(
       [lender.firstAdministrator, secondAdministrator].map(user =>
-        update('staff', user, {active: false}),
+        updateUser('staff', user, {active: false}),
       ),
     );
 

@@ -18,7 +18,7 @@ const SERVER_OPTIONS = {
 /**
  * Serves `app` over HTTPS with `tls` (`{key, cert}`), or over HTTP for a trusted proxy.
  * `messageClasses` is the result of `createMessageClasses` for an Express `app`.
- * `close(graceMs)` lets running requests finish, then cuts the remaining connections.
+ * `close(graceMs)` lets running requests finish, then destroys the remaining connections.
  */
 export const startListener = async (
   app,

@@ -30,8 +30,8 @@ const parseContentRange = header => {
   return {start, end, total};
 };
 
-/** Yields the body. A cut connection ends it without an error, so that its bytes are kept. */
-async function* readBodyUntilCut(request) {
+/** Yields the body. An aborted connection ends it without an error, so that its bytes are kept. */
+async function* readBodyUntilAborted(request) {
   try {
     // The request stays open when the consumer fails, so that the error can be sent.
     yield* request.iterator({destroyOnReturn: false});
@@ -96,7 +96,7 @@ export const createOfficerRouter = context => {
       chunkIndex: Number(request.params.chunkIndex),
       range: parseContentRange(request.get('Content-Range')),
       contentLength: contentLength && Number(contentLength),
-      chunks: readBodyUntilCut(request),
+      chunks: readBodyUntilAborted(request),
       wasCut: () => request.readableAborted,
     });
     response.json(progress);

@@ -45,14 +45,14 @@ export const runCleanup = async context => {
 
 /** Runs the clean-up now and every hour. Returns a function that stops it and awaits the last run. */
 export const scheduleCleanup = context => {
-  const runAndLog = () =>
+  const runAndLogErrors = () =>
     runCleanup(context).catch(error =>
       context.logger.error({err: error}, 'clean-up failed'),
     );
 
-  let lastRun = runAndLog();
+  let lastRun = runAndLogErrors();
   const timer = setInterval(() => {
-    lastRun = runAndLog();
+    lastRun = runAndLogErrors();
   }, CLEANUP_INTERVAL_MS);
   return () => {
     clearInterval(timer);

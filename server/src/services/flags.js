@@ -5,12 +5,12 @@ import {attachEvidence} from './evidence.js';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
-/** Statuses in which a session without an end can no longer be a running visit. */
+/** Statuses in which a session without an end counts as interrupted instead of running. */
 const FINISHED_STATUSES = ['completed', 'forwarded', 'rework', 'accepted'];
 
 const listSessionFlags = (session, loanCase) => {
   const {locationCheck, clockSkewMs, audioGaps} = session;
-  const isAbandoned =
+  const isEndMissing =
     session.endedAt === null && FINISHED_STATUSES.includes(loanCase.status);
   return [
     locationCheck !== 'pass' && {
@@ -26,7 +26,7 @@ const listSessionFlags = (session, loanCase) => {
       code: 'clock_skew',
       clockSkewMs,
     },
-    (session.wasInterrupted || isAbandoned) && {code: 'interrupted_visit'},
+    (session.wasInterrupted || isEndMissing) && {code: 'interrupted_visit'},
     audioGaps.length > 0 && {
       code: 'audio_gaps',
       gapCount: audioGaps.length,

@@ -72,17 +72,17 @@ const parseNumber = (text, rule, thousandsSeparator) => {
     return applyRule(rule, Number(text.replace(',', '.')), text);
   }
 
-  const readings = [
+  const candidates = [
     // NFKC turns full-width separators into plain ones.
     ...new Set(
       ['.', ','].map(mark => parseDecimal(text.normalize('NFKC'), mark)),
     ),
   ].filter(decimal => decimal !== null && rule.parse(decimal) !== null);
-  if (readings.length < 2) {
-    return applyRule(rule, readings[0] ?? text, text);
+  if (candidates.length < 2) {
+    return applyRule(rule, candidates[0] ?? text, text);
   }
 
-  const [fractional, grouped] = readings.sort((a, b) => a - b);
+  const [fractional, grouped] = candidates.sort((a, b) => a - b);
   const [, separator] = /\d([.,])\d/.exec(text) ?? [];
   return separator === thousandsSeparator
     ? applyRule(rule, grouped, text)
