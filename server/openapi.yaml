@@ -313,7 +313,7 @@ paths:
       tags: [Officer]
       summary: Upload a registered file (the `uploadUrl`)
       description: >-
-        Bytes that arrive before a connection is cut are kept.
+        Bytes that arrive before a connection is aborted are kept.
         Errors: 409 `offset_mismatch`, 410 `media_deleted`, 413 `file_too_large`,
         415 `file_type_mismatch`, 422 `hash_mismatch`.
       parameters:
@@ -521,6 +521,31 @@ paths:
       responses:
         '201': {$ref: '#/components/responses/Case'}
         default: {$ref: '#/components/responses/Error'}
+  /back-office/cases/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    patch:
+      operationId: correctLocation
+      tags: [Back office]
+      summary: Correct the expected location, before the first visit
+      description: >-
+        Values equal to the stored ones succeed in any status.
+        Errors: 409 `location_locked`.
+      security: [apiKey: []]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                expectedAddress: {$ref: '#/components/schemas/Address'}
+                expectedLat: {$ref: '#/components/schemas/Latitude'}
+                expectedLng: {$ref: '#/components/schemas/Longitude'}
+      responses:
+        '200': {$ref: '#/components/responses/Case'}
+        default: {$ref: '#/components/responses/Error'}
   /back-office/cases/{id}/assign:
     parameters:
       - $ref: '#/components/parameters/Id'
@@ -655,7 +680,7 @@ components:
       description: Part of a name or a phone number, and for cases also of a deal number or an address.
       allowReserved: true
       allowEmptyValue: true
-      schema: {type: string, maxLength: 120}
+      schema: {type: string, maxLength: 300}
     Active:
       name: active
       in: query
@@ -739,6 +764,9 @@ components:
     DealNumber:
       type: string
       maxLength: 40
+    Address:
+      type: string
+      maxLength: 300
     PhoneInput:
       description: An international number. Spaces, dashes, brackets and a leading `00` are accepted.
       type: string
@@ -935,7 +963,7 @@ components:
         dealNumber: {$ref: '#/components/schemas/DealNumber'}
         borrowerName: {$ref: '#/components/schemas/Name'}
         borrowerPhone: {$ref: '#/components/schemas/PhoneInput'}
-        expectedAddress: {type: string, maxLength: 300}
+        expectedAddress: {$ref: '#/components/schemas/Address'}
         expectedLat: {$ref: '#/components/schemas/Latitude'}
         expectedLng: {$ref: '#/components/schemas/Longitude'}
         loanAmount: {$ref: '#/components/schemas/Decimal'}
@@ -1226,7 +1254,23 @@ components:
       type: object
       required: [action, actorType, actorName, details, createdAt]
       properties:
-        action: {type: string}
+        action:
+          type: string
+          enum:
+            - case.created
+            - case.location_corrected
+            - case.reassigned
+            - case.edited
+            - case.completed
+            - case.forwarded
+            - case.returned
+            - case.accepted
+            - session.started
+            - session.ended
+            - session.recorded
+            - media.registered
+            - media.uploaded
+            - media.deleted
         actorType: {type: string, enum: [officer, staff, api_key, cli]}
         actorName: {type: string}
         details: {type: object, additionalProperties: true}

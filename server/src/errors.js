@@ -138,6 +138,12 @@ export const errors = {
       'case_changed',
       'This case has changed since you opened it. Review it again.',
     ),
+  locationLocked: () =>
+    new ApiError(
+      409,
+      'location_locked',
+      "A visit has started, so the expected place can't be changed.",
+    ),
   invalidStatus: status =>
     new ApiError(
       409,

@@ -59,6 +59,7 @@ const BACK_OFFICE_ROWS = [
   ['PATCH /back-office/staff/{id}', 'assigned', (client, _case, {firstAdministrator}) => client.patch(`/back-office/staff/${firstAdministrator.id}`, {name: 'Meera Nair'}), 200, 404, 403],
   ['GET /back-office/cases', 'assigned', (client, {officerId}) => client.get(`/back-office/cases?officerId=${officerId}`), 200, 200, 200],
   ['POST /back-office/cases', 'assigned', (client, _case, {officer}) => client.post('/back-office/cases', buildCase(officer)), 201, 400, 403],
+  ['PATCH /back-office/cases/{id}', 'assigned', (client, {id}) => client.patch(`/back-office/cases/${id}`, {expectedLat: 13}), 200, 404, 403],
   ['POST /back-office/cases/{id}/assign', 'assigned', (client, loanCase, {officer}) => assignCase(client, loanCase, officer), 200, 404, 403],
   ['POST /back-office/cases/{id}/accept', 'forwarded', (client, loanCase) => acceptCase(client, loanCase), 200, 404, 200],
   ['POST /back-office/cases/{id}/rework', 'forwarded', (client, loanCase) => returnCase(client, loanCase), 200, 404, 200],

@@ -77,19 +77,28 @@ test('a page reports the total count', async () => {
   });
 });
 
-test('a page size above 200 is refused', async () => {
+test.each([
+  ['a page size above 200', 'pageSize=201'],
+  ['a page above 1,000,000', 'page=99999999999999999999'],
+  ['a search above 300 characters', `search=${'a'.repeat(301)}`],
+])('%s is refused', async (_description, query) => {
   expect(
-    (await lender.reviewer.get('/back-office/cases?pageSize=201')).status,
+    (await lender.reviewer.get(`/back-office/cases?${query}`)).status,
   ).toBe(400);
 });
 
 describe('search', () => {
+  test('for a % that is not percent-encoded finds it', async () => {
+    expect(await listDealNumbers('search=100%')).toEqual(['DL-3']);
+  });
+
   test.each([
     ['dl-2', ['DL-2']],
     ["  d'souza anita ", ['DL-3']],
     ['+91 98111 22233', ['DL-4']],
     ['%', ['DL-3']],
     ['DL_1', []],
+    ['\0anita', ['DL-3']],
     ['\\', []],
     ['', ['DL-4', 'DL-3', 'DL-2', 'DL-1']],
   ])('for %j finds %j', async (search, expectedDealNumbers) => {

@@ -1,5 +1,6 @@
+import {TEXT_LIMITS} from '@doorstep/domain/loanFields.js';
 import {expect, test} from 'vitest';
-import {assertMatchesOpenApi} from './support/openApi.js';
+import {assertMatchesOpenApi, SCHEMAS} from './support/openApi.js';
 
 test.each([
   ['/config', 200, {minVersion: '1.0.0'}, "required property 'latestVersion'"],
@@ -14,3 +15,13 @@ test.each([
     expect(() => assertMatchesOpenApi(response)).toThrow(expectedMessage);
   },
 );
+
+test('the text limits equal those that the app enforces', () => {
+  expect({
+    name: SCHEMAS.Name.maxLength,
+    dealNumber: SCHEMAS.DealNumber.maxLength,
+    address: SCHEMAS.Address.maxLength,
+    title: SCHEMAS.MediaFields.properties.title.maxLength,
+    notes: SCHEMAS.SessionFields.properties.notes.maxLength,
+  }).toEqual(TEXT_LIMITS);
+});

@@ -7,6 +7,7 @@ import {
 import {assignCase, createCase} from '../services/caseAssignment.js';
 import {acceptCase, returnCaseForRework} from '../services/caseDecisions.js';
 import {getVisitReport, listCases} from '../services/caseReports.js';
+import {correctLocation} from '../services/expectedLocation.js';
 import {
   createOfficer,
   createStaff,
@@ -50,6 +51,10 @@ export const createBackOfficeRouter = context => {
 
   router.post('/cases', async ({actor, body}, response) => {
     response.status(201).json(await createCase(context, actor, body));
+  });
+
+  router.patch('/cases/:id', async ({actor, params, body}, response) => {
+    response.json(await correctLocation(context, actor, params.id, body));
   });
 
   router.post('/cases/:id/assign', async ({actor, params, body}, response) => {

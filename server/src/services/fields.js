@@ -65,13 +65,17 @@ export const STAFF_ROLE_RULE = {
   message: `Choose ${STAFF_ROLES.join(' or ')}.`,
 };
 
+export const EXPECTED_LOCATION_RULES = {
+  expectedAddress: createTextRule(TEXT_LIMITS.address),
+  expectedLat: createCoordinateRule(90),
+  expectedLng: createCoordinateRule(180),
+};
+
 export const CASE_RULES = {
   dealNumber: createTextRule(TEXT_LIMITS.dealNumber),
   borrowerName: NAME_RULE,
   borrowerPhone: PHONE_RULE,
-  expectedAddress: createTextRule(TEXT_LIMITS.address),
-  expectedLat: createCoordinateRule(90),
-  expectedLng: createCoordinateRule(180),
+  ...EXPECTED_LOCATION_RULES,
   loanAmount: createNumberRule({
     isValid: isValidLoanAmount,
     message: `Enter an amount above 0 and up to ${LOAN_LIMITS.maxAmount.toLocaleString('en-US')}, with at most ${LOAN_LIMITS.amountDecimals} decimals.`,

@@ -8,6 +8,8 @@ const document = YAML.parse(
 );
 const ajv = addFormats(new Ajv({strict: false})).addSchema(document, 'api');
 
+export const SCHEMAS = document.components.schemas;
+
 export const OPERATIONS = Object.entries(document.paths).flatMap(
   ([path, {parameters, ...methods}]) =>
     Object.entries(methods).map(([method, operation]) => ({
