@@ -1,22 +1,21 @@
 import {beforeEach, expect, test} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {useLender} from './support/accounts.js';
 import {createAssignedCase, createCaseInStatus} from './support/cases.js';
 import {useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
+const lender = useLender(server);
 let loanCase;
 
 beforeEach(async () => {
-  lender = await createLender(server);
   loanCase = await createAssignedCase(lender);
 });
 
-const edit = (fields, {id} = loanCase) =>
+const editCase = (fields, {id} = loanCase) =>
   lender.officer.put(`/cases/${id}`, fields);
 
 test('an edit changes only the fields that it names', async () => {
-  const {body} = await edit({borrowerName: 'Ramesh K. Gowda'});
+  const {body} = await editCase({borrowerName: 'Ramesh K. Gowda'});
 
   expect(body).toEqual({
     ...loanCase,
@@ -27,13 +26,13 @@ test('an edit changes only the fields that it names', async () => {
 });
 
 test('the server derives the EMI and ignores the one that was sent', async () => {
-  const {body} = await edit({ratePct: '0', tenureMonths: 10, emi: '1.00'});
+  const {body} = await editCase({ratePct: '0', tenureMonths: 10, emi: '1.00'});
 
   expect(body.emi).toBe('10000.00');
 });
 
 test('decimals are stored in canonical form', async () => {
-  const {body} = await edit({loanAmount: '0850000.00', ratePct: '12.500'});
+  const {body} = await editCase({loanAmount: '0850000.00', ratePct: '12.500'});
 
   expect(body).toMatchObject({loanAmount: '850000', ratePct: '12.5'});
 });
@@ -48,7 +47,7 @@ test.each([
   ['borrowerName', '   '],
   ['borrowerPhone', '12345'],
 ])('%s %j is refused with a message for that field', async (field, value) => {
-  const response = await edit({[field]: value});
+  const response = await editCase({[field]: value});
 
   expect(response.status).toBe(400);
   expect(Object.keys(response.body.fields)).toEqual([field]);
@@ -57,14 +56,14 @@ test.each([
 test.each([{status: 'accepted'}, {expectedLat: 0}])(
   'an officer cannot set %j',
   async fields => {
-    expect((await edit(fields)).status).toBe(400);
+    expect((await editCase(fields)).status).toBe(400);
   },
 );
 
 test("another case's deal number is refused", async () => {
   const {dealNumber} = await createAssignedCase(lender);
 
-  const response = await edit({dealNumber});
+  const response = await editCase({dealNumber});
 
   expect([response.status, response.body.code]).toEqual([
     409,
@@ -81,7 +80,7 @@ test.each([
 ])(
   'an edit of a case that is %s responds with %i',
   async (status, expectedStatus) => {
-    const response = await edit(
+    const response = await editCase(
       {ratePct: '9'},
       await createCaseInStatus(lender, status),
     );
@@ -93,7 +92,7 @@ test.each([
 test('repeating stored values on a forwarded case changes nothing', async () => {
   const forwardedCase = await createCaseInStatus(lender, 'forwarded');
 
-  const response = await edit(
+  const response = await editCase(
     {loanAmount: '100000.00', tenureMonths: 12},
     forwardedCase,
   );

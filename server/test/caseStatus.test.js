@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {beforeEach, describe, expect, test} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {beforeAll, beforeEach, describe, expect, test} from 'vitest';
+import {useLender} from './support/accounts.js';
 import {
   acceptCase,
   buildSessionEnd,
@@ -21,13 +21,8 @@ import {
 import {useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-let officer;
-
-beforeEach(async () => {
-  lender = await createLender(server);
-  officer = lender.officer;
-});
+const lender = useLender(server);
+const {officer} = lender;
 
 /** Returns the new status, or the error code. */
 const getOutcome = ({body}) => body.code ?? body.status;
@@ -244,20 +239,23 @@ describe('forwarding', () => {
 });
 
 describe('deciding', () => {
-  test.each(['assigned', 'in_progress', 'completed', 'rework', 'accepted'])(
-    'refuses a case that is %s',
-    async status => {
-      const loanCase = await createCaseInStatus(lender, status);
+  describe.each(['assigned', 'in_progress', 'completed', 'rework', 'accepted'])(
+    'a case that is %s',
+    status => {
+      let loanCase;
 
-      const responses = [
-        await acceptCase(lender.reviewer, loanCase),
-        await returnCase(lender.reviewer, loanCase),
-      ];
+      beforeAll(async () => {
+        loanCase = await createCaseInStatus(lender, status);
+      });
 
-      expect(responses.map(getOutcome)).toEqual([
-        'invalid_status',
-        'invalid_status',
-      ]);
+      test.each([
+        ['accepted', acceptCase],
+        ['returned', returnCase],
+      ])('cannot be %s', async (_description, decideCase) => {
+        const response = await decideCase(lender.reviewer, loanCase);
+
+        expect(getOutcome(response)).toBe('invalid_status');
+      });
     },
   );
 

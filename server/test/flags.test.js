@@ -1,5 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {createLender, useLender} from './support/accounts.js';
 import {
   buildSessionEnd,
   buildSessionStart,
@@ -13,14 +13,12 @@ import {buildPhoto, storeFile} from './support/media.js';
 import {useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-let officer;
+const lender = useLender(server);
+const {officer} = lender;
 let loanCase;
 
 beforeEach(async () => {
-  lender = await createLender(server);
-  officer = lender.officer;
-  loanCase = await createVisitedCase(lender);
+  loanCase = await createStartedCase(lender);
 });
 
 const fetchFlags = async () => (await fetchReport(lender, loanCase)).flags;
@@ -28,6 +26,8 @@ const getTimeInMinutes = minutes =>
   new Date(Date.now() + minutes * 60_000).toISOString();
 
 test('a visit at the expected place has no flags', async () => {
+  loanCase = await createVisitedCase(lender);
+
   expect(await fetchFlags()).toEqual([]);
 });
 
@@ -96,6 +96,7 @@ describe('a session', () => {
   });
 
   test('that never ended is flagged once the case is completed', async () => {
+    loanCase = await createVisitedCase(lender);
     await officer.post('/sessions', buildSessionStart(loanCase));
     await completeCase(officer, loanCase);
 
@@ -141,36 +142,33 @@ describe('a photo', () => {
   });
 
   test('that another case also has is flagged with that case', async () => {
+    const photo = await storeFile(officer, buildPhoto(loanCase));
     const otherCase = await createStartedCase(lender, {dealNumber: 'DL-2'});
-    await storeFile(
-      officer,
-      buildPhoto(otherCase, {bytes: loanCase.photo.bytes}),
-    );
+    await storeFile(officer, buildPhoto(otherCase, {bytes: photo.bytes}));
 
     expect(await fetchFlags()).toMatchObject([
       {
         code: 'duplicate_file',
-        mediaId: loanCase.photo.id,
+        mediaId: photo.id,
         otherCases: [{id: otherCase.id, dealNumber: 'DL-2'}],
       },
     ]);
   });
 
   test('that appears twice in its own case is not flagged', async () => {
-    await storeFile(
-      officer,
-      buildPhoto(loanCase, {bytes: loanCase.photo.bytes}),
-    );
+    const photo = await storeFile(officer, buildPhoto(loanCase));
+    await storeFile(officer, buildPhoto(loanCase, {bytes: photo.bytes}));
 
     expect(await fetchFlags()).toEqual([]);
   });
 
   test('that another organization has is not flagged', async () => {
+    const photo = await storeFile(officer, buildPhoto(loanCase));
     const otherLender = await createLender(server);
     const otherCase = await createStartedCase(otherLender);
     await storeFile(
       otherLender.officer,
-      buildPhoto(otherCase, {bytes: loanCase.photo.bytes}),
+      buildPhoto(otherCase, {bytes: photo.bytes}),
     );
 
     expect(await fetchFlags()).toEqual([]);

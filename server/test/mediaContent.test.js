@@ -2,23 +2,23 @@ import {rm} from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import {beforeEach, expect, test, vi} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {useLender} from './support/accounts.js';
 import {createCaseInStatus} from './support/cases.js';
 import {
   buildAudio,
   buildPhoto,
+  createJpeg,
   downloadBytes,
   storeFile,
 } from './support/media.js';
 import {listFilesOnDisk, useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let officer;
+const lender = useLender(server);
+const {officer} = lender;
 let loanCase;
 
 beforeEach(async () => {
-  const lender = await createLender(server);
-  officer = lender.officer;
   loanCase = await createCaseInStatus(lender, 'in_progress');
 });
 
@@ -87,15 +87,16 @@ test('makes no thumbnail during the upload', async () => {
 });
 
 test('serves a JPEG thumbnail of 480 px', async () => {
-  const metadata = await sharp(
-    await downloadThumbnail(loanCase.photo),
-  ).metadata();
+  const bytes = await createJpeg(960, 720);
+  const photo = await storeFile(officer, buildPhoto(loanCase, {bytes}));
+
+  const metadata = await sharp(await downloadThumbnail(photo)).metadata();
 
   expect(metadata).toMatchObject({format: 'jpeg', width: 480, height: 360});
 });
 
 test('turns a thumbnail upright by its EXIF orientation', async () => {
-  const bytes = await sharp(loanCase.photo.bytes)
+  const bytes = await sharp(await createJpeg(960, 720))
     .withMetadata({orientation: 6})
     .toBuffer();
   const photo = await storeFile(officer, buildPhoto(loanCase, {bytes}));

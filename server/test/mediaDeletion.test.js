@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test, vi} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {useLender} from './support/accounts.js';
 import {createCaseInStatus, forwardCase} from './support/cases.js';
 import {raceOnCase} from './support/locks.js';
 import {
@@ -15,13 +15,11 @@ import {openUpload} from './support/openUpload.js';
 import {listFilesOnDisk, useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-let officer;
+const lender = useLender(server);
+const {officer} = lender;
 let loanCase;
 
 beforeEach(async () => {
-  lender = await createLender(server);
-  officer = lender.officer;
   loanCase = await createCaseInStatus(lender, 'completed');
 });
 

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {useLender} from './support/accounts.js';
 import {createCaseInStatus, createStartedCase} from './support/cases.js';
 import {raceOnCase} from './support/locks.js';
 import {
@@ -13,17 +13,15 @@ import {
 import {useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-let officer;
+const lender = useLender(server);
+const {officer} = lender;
 let loanCase;
 
 beforeEach(async () => {
-  lender = await createLender(server);
-  officer = lender.officer;
   loanCase = await createStartedCase(lender);
 });
 
-const register = ({metadata}) => officer.post('/media', metadata);
+const registerMedia = ({metadata}) => officer.post('/media', metadata);
 const listMedia = async () =>
   (await officer.get(`/cases/${loanCase.id}/media`)).body.media;
 
@@ -31,7 +29,7 @@ test('a new file gets an upload URL and starts at byte 0', async () => {
   const photo = buildPhoto(loanCase);
   const {id} = photo.metadata;
 
-  expect((await register(photo)).body).toEqual({
+  expect((await registerMedia(photo)).body).toEqual({
     id,
     uploadUrl: `/media/${id}/files/0`,
     receivedBytes: 0,
@@ -40,7 +38,9 @@ test('a new file gets an upload URL and starts at byte 0', async () => {
 });
 
 test('a collateral photo keeps its section and geotag', async () => {
-  await register(buildPhoto(loanCase, {section: 'mortgage', collateral: true}));
+  await registerMedia(
+    buildPhoto(loanCase, {section: 'mortgage', collateral: true}),
+  );
 
   expect(await listMedia()).toMatchObject([
     {
@@ -54,7 +54,7 @@ test('a collateral photo keeps its section and geotag', async () => {
 });
 
 test('a document needs neither a session nor a geotag', async () => {
-  const response = await register(
+  const response = await registerMedia(
     buildDocument(loanCase, {
       sessionId: null,
       lat: null,
@@ -70,8 +70,8 @@ test('two concurrent copies of a registration leave one record', async () => {
   const photo = buildPhoto(loanCase);
 
   const responses = await raceOnCase(server, loanCase, [
-    register(photo),
-    register(photo),
+    registerMedia(photo),
+    registerMedia(photo),
   ]);
 
   expect(responses.map(({status}) => status)).toEqual([200, 200]);
@@ -105,7 +105,7 @@ test('audio chunks that arrive out of order form one record', async () => {
 test('a stored file is acknowledged again after its case was accepted', async () => {
   const {photo} = await createCaseInStatus(lender, 'accepted');
 
-  expect((await register(photo)).body.remoteKey).toBe(photo.remoteKey);
+  expect((await registerMedia(photo)).body.remoteKey).toBe(photo.remoteKey);
 });
 
 test.each([
@@ -117,7 +117,7 @@ test.each([
 ])(
   'new media for a case that is %s responds with %i',
   async (status, expectedStatus) => {
-    const response = await register(
+    const response = await registerMedia(
       buildPhoto(await createCaseInStatus(lender, status)),
     );
 
@@ -128,7 +128,7 @@ test.each([
 test('the recording of a forwarded case cannot gain a chunk', async () => {
   const forwardedCase = await createCaseInStatus(lender, 'forwarded');
 
-  const response = await register(
+  const response = await registerMedia(
     buildAudio(forwardedCase, {id: forwardedCase.audio.id, chunkIndex: 1}),
   );
 
@@ -138,7 +138,7 @@ test('the recording of a forwarded case cannot gain a chunk', async () => {
 test('an id cannot be registered again with other content', async () => {
   const {id} = await storeFile(officer, buildPhoto(loanCase));
 
-  const response = await register(buildPhoto(loanCase, {id}));
+  const response = await registerMedia(buildPhoto(loanCase, {id}));
 
   expect([response.status, response.body.code]).toEqual([
     409,
@@ -149,7 +149,7 @@ test('an id cannot be registered again with other content', async () => {
 test('an id cannot be registered again in another case', async () => {
   const {id, bytes} = await storeFile(officer, buildPhoto(loanCase));
 
-  const response = await register(
+  const response = await registerMedia(
     buildPhoto(await createStartedCase(lender), {id, bytes}),
   );
 
@@ -160,7 +160,7 @@ test("media cannot join another case's session", async () => {
   const {session} = await createStartedCase(lender);
 
   expect(
-    (await register(buildPhoto(loanCase, {sessionId: session.id}))).status,
+    (await registerMedia(buildPhoto(loanCase, {sessionId: session.id}))).status,
   ).toBe(404);
 });
 

@@ -1,7 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
-import {createLender} from './support/accounts.js';
+import {useLender} from './support/accounts.js';
 import {createStartedCase, fetchReport} from './support/cases.js';
 import {
   buildDocument,
@@ -16,14 +16,12 @@ import {openUpload} from './support/openUpload.js';
 import {listFilesOnDisk, useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-let officer;
+const lender = useLender(server);
+const {officer} = lender;
 let loanCase;
 let file;
 
 beforeEach(async () => {
-  lender = await createLender(server);
-  officer = lender.officer;
   loanCase = await createStartedCase(lender);
   file = buildDocument(loanCase);
   await registerFile(officer, file);
@@ -159,9 +157,9 @@ describe('verification', () => {
 });
 
 describe('resuming', () => {
-  test('finishes from the bytes that arrived before a cut', async () => {
+  test('finishes from the bytes that arrived before an abort', async () => {
     const upload = await openUpload(server.url, officer, file, 1500);
-    upload.cut();
+    upload.abort();
 
     await putRange(officer, file, 1500);
 
@@ -195,7 +193,7 @@ describe('resuming', () => {
     });
   });
 
-  test('keeps its progress when a resend from byte 0 is cut sooner', async () => {
+  test('keeps its progress when a resend from byte 0 is aborted sooner', async () => {
     await putRange(officer, file, 0, 3000);
     await putRange(officer, file, 0, 500);
     await putRange(officer, file, 0, 600);
@@ -203,7 +201,7 @@ describe('resuming', () => {
     expect(await getReceivedBytes()).toBe(3000);
   });
 
-  test('holds at most two partial files, however often it is cut', async () => {
+  test('holds at most two partial files, however often it is aborted', async () => {
     for (let start = 0; start < 3000; start += 500) {
       await putRange(officer, file, start, start + 500);
     }

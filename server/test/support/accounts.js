@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {beforeAll} from 'vitest';
 import {createCliActor} from '../../src/services/actors.js';
 import {createApiKey} from '../../src/services/apiKeys.js';
 import {createOrganization} from '../../src/services/organizations.js';
@@ -60,4 +61,15 @@ export const createLender = async server => {
     reviewer: await createApiKeyClient(server, orgId, 'reviewer'),
     officer: await signInNewOfficer(server, orgId),
   };
+};
+
+/** Gives a file's tests one lender, whose accounts they must not change. It is filled before the first test. */
+export const useLender = server => {
+  const lender = {officer: {}};
+  beforeAll(async () => {
+    const {officer, ...accounts} = await createLender(server);
+    Object.assign(lender, accounts);
+    Object.assign(lender.officer, officer);
+  });
+  return lender;
 };

@@ -9,7 +9,7 @@ export const waitForLockWaiters = ({database, schemaName}, waiterCount) =>
           applicationName: schemaName,
           waitEventType: 'Lock',
         }),
-      {timeout: 10_000},
+      {interval: 5, timeout: 10_000},
     )
     .toHaveLength(waiterCount);
 

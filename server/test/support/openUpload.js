@@ -6,7 +6,7 @@ import {getUploadUrl, registerFile} from './media.js';
 
 /**
  * Starts a PUT of `file` to `url`, and resolves once the server holds its first `byteCount`
- * bytes. `finish(bytes)` sends the rest and resolves the response; `cut()` drops the connection.
+ * bytes. `finish(bytes)` sends the rest and resolves the response; `abort()` destroys the connection.
  */
 export const openUpload = async (url, officer, file, byteCount) => {
   const request = http.request(url + getUploadUrl(file), {
@@ -28,6 +28,7 @@ export const openUpload = async (url, officer, file, byteCount) => {
   request.write(file.bytes.subarray(0, byteCount));
   await expect
     .poll(async () => (await registerFile(officer, file)).receivedBytes, {
+      interval: 5,
       timeout: 10_000,
     })
     .toBe(byteCount);
@@ -38,6 +39,6 @@ export const openUpload = async (url, officer, file, byteCount) => {
       request.end(bytes);
       return result;
     },
-    cut: () => request.destroy(),
+    abort: () => request.destroy(),
   };
 };
