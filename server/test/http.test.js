@@ -1,8 +1,8 @@
 import {rename} from 'node:fs/promises';
 import supertest from 'supertest';
-import {beforeEach, describe, expect, onTestFinished, test, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {connectDatabase} from '../src/database/connect.js';
-import {createLender, readLastCode} from './support/accounts.js';
+import {readLastCode, useLender} from './support/accounts.js';
 import {
   buildSessionStart,
   createAssignedCase,
@@ -12,11 +12,7 @@ import {buildDocument} from './support/media.js';
 import {startInstance, useTestServer} from './support/testServer.js';
 
 const server = useTestServer();
-let lender;
-
-beforeEach(async () => {
-  lender = await createLender(server);
-});
+const lender = useLender(server);
 
 describe('HTTPS', () => {
   test('is required', async () => {
@@ -100,15 +96,15 @@ describe('public endpoints', () => {
 });
 
 describe('bad input', () => {
-  test('a body above 128 KiB is refused', async () => {
+  test('a body above 1 MiB is refused', async () => {
     const response = await server.anonymous.post('/auth/otp/request', {
-      phone: '1'.repeat(131_072),
+      phone: '1'.repeat(1_048_576),
     });
 
     expect(response.status).toBe(413);
     expect(response.body).toEqual({
       code: 'body_too_large',
-      message: 'The request body exceeds 131072 bytes.',
+      message: 'The request body exceeds 1048576 bytes.',
     });
   });
 
@@ -148,6 +144,11 @@ describe('bad input', () => {
     [
       'a malformed cursor',
       () => lender.officer.get('/cases?since=yesterday'),
+      400,
+    ],
+    [
+      'an uppercase path with an invalid body',
+      () => lender.officer.post('/MEDIA', {}),
       400,
     ],
     ['an unknown path', () => server.anonymous.get('/unknown'), 404],
@@ -227,7 +228,7 @@ test('an internal error tells the client nothing about its cause', async () => {
   });
 });
 
-test('the server recovers after its database connections are cut', async () => {
+test('the server recovers after its database connections are terminated', async () => {
   const {database, schemaName} = server;
   await Promise.all([1, 2, 3].map(() => lender.officer.get('/cases')));
 

@@ -3,7 +3,8 @@ import pinoHttp from 'pino-http';
 import {errors} from '../errors.js';
 import {LOG_SERIALIZERS} from '../logger.js';
 
-const MAX_JSON_BODY_BYTES = 128 * 1024;
+/** Fits a session with 10,000 audio gaps, which a noise-gated microphone can log in a day. */
+const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
 export const logRequests = logger =>
   pinoHttp({
