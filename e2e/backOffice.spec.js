@@ -20,6 +20,7 @@ import {
   followLink,
   openQueuedCase,
   signInToOffice,
+  submitSignIn,
 } from './support/officeActions.js';
 import {getCaseStatus} from './support/serverData.js';
 
@@ -172,6 +173,22 @@ test.describe('the visit report', () => {
     await expect(office.locator('.visit-facts time').first()).toHaveText(
       / IST$/,
     );
+  });
+
+  test('keeps the rework notes through an expired sign-in', async ({
+    server,
+    office,
+  }) => {
+    await pressButton(office, 'Return for rework');
+    await fillField(office, 'Notes for the officer', REWORK_NOTES);
+    await server.database('tokens').update({expiresAt: new Date(0)});
+
+    await pressButton(office, 'Return case');
+    await submitSignIn(office, TEST_REVIEWER);
+
+    await expect(
+      office.getByRole('textbox', {name: 'Notes for the officer'}),
+    ).toHaveValue(REWORK_NOTES);
   });
 
   test('steps through the photos by keyboard', async ({office}) => {

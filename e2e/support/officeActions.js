@@ -4,13 +4,18 @@ import {enterCode, pressButton, requestCode} from './actions.js';
 
 const DESKTOP_VIEWPORT = {width: 1440, height: 900};
 
-/** Signs in at `/office`, and leaves `page` on the review queue. */
-export const signInToOffice = async (page, {phone}) => {
-  await page.setViewportSize(DESKTOP_VIEWPORT);
-  await page.goto('/office');
+/** Completes both sign-in steps, from the sign-in page that `page` shows. */
+export const submitSignIn = async (page, {phone}) => {
   await requestCode(page, phone);
   await enterCode(page, TEST_CODE);
   await pressButton(page, 'Verify');
+};
+
+/** Signs in at `/office`, and leaves `page` on the review queue. */
+export const signInToOffice = async (page, login) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await page.goto('/office');
+  await submitSignIn(page, login);
   await expect(page.getByRole('heading', {name: 'Review queue'})).toBeVisible();
 };
 

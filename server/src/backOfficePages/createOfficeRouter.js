@@ -10,6 +10,7 @@ import {createAssetRouter} from './assets.js';
 import {handlePageError} from './errorPage.js';
 import {createCaseImportRouter, parseImportFile} from './routes/caseImport.js';
 import {createCaseListRouter} from './routes/caseList.js';
+import {createLocationRouter} from './routes/location.js';
 import {createNewCaseRouter} from './routes/newCase.js';
 import {createReportRouter} from './routes/report.js';
 import {createSignInRouter} from './routes/signIn.js';
@@ -20,13 +21,11 @@ import {
   setContentSecurityPolicy,
 } from './security.js';
 import {
-  authenticate,
+  authenticateSession,
   loadViewer,
   requireAdministrator,
   requireSignIn,
 } from './session.js';
-
-const PUBLIC_PATH_PATTERN = /^\/sign-in(\/|$)/;
 
 /** Returns the back office's pages. Their links assume that it is mounted at `/office`. */
 export const createOfficeRouter = context => {
@@ -35,7 +34,7 @@ export const createOfficeRouter = context => {
   router.use('/assets', createAssetRouter());
 
   router.use(cookieParser(deriveSecret(context, 'cookies')));
-  router.use(authenticate(context), requireSignIn(PUBLIC_PATH_PATTERN));
+  router.use(authenticateSession(context), requireSignIn);
   router.get('/media/:id/content', createContentHandler(context));
   router.get('/media/:id/thumbnail', createThumbnailHandler(context));
 
@@ -48,10 +47,11 @@ export const createOfficeRouter = context => {
 
   router.use(createSignInRouter(context), createCaseListRouter(context));
   router.use(
-    ['/officers', '/staff', '/import', '/cases/new'],
+    ['/officers', '/staff', '/import', '/cases/new', '/cases/:id/location'],
     requireAdministrator,
   );
   router.use('/cases/new', createNewCaseRouter(context));
+  router.use('/cases/:id/location', createLocationRouter(context));
   router.use('/cases', createReportRouter(context));
   router.use('/import', createCaseImportRouter(context));
   router.use('/officers', createUserRouter(context, 'officer'));

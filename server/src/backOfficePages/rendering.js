@@ -5,6 +5,7 @@ import {flashCookie} from './cookies.js';
 import {getIconPath} from './icons.js';
 import {createFormatters} from './presenters/formatters.js';
 import * as labels from './presenters/labels.js';
+import {MAX_SEARCH_LENGTH} from './queryString.js';
 
 const FLASH_TTL_SECONDS = 60;
 
@@ -35,6 +36,7 @@ export const renderPage = (response, templateName, data = {}) => {
       format: createFormatters(config?.currencyCode),
       labels,
       getIconPath,
+      maxSearchLength: MAX_SEARCH_LENGTH,
       csrfToken: response.req.csrfToken?.(),
       flash: takeFlash(response),
       form: {values: {}, fieldErrors: {}, message: null},

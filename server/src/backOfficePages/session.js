@@ -4,24 +4,34 @@ import {countCasesByStatus} from '../services/caseCounts.js';
 import {getOrganization} from '../services/organizations.js';
 import {authenticateStaff} from '../services/tokens.js';
 import {sessionCookie} from './cookies.js';
+import {buildUrl} from './queryString.js';
+
+const SIGN_IN_PATH_PATTERN = /^\/sign-in(\/|$)/;
+const CASE_PATH_PATTERN = /^\/office\/cases\/[^/]+/;
 
 /** Returns middleware that sets `request.actor` to the signed-in staff member, or null. */
-export const authenticate = context => async (request, _response, next) => {
-  const token = sessionCookie.read(request);
-  request.actor = token && (await authenticateStaff(context, token));
-  next();
-};
+export const authenticateSession =
+  context => async (request, _response, next) => {
+    const token = sessionCookie.read(request);
+    request.actor = token && (await authenticateStaff(context, token));
+    next();
+  };
 
-export const requireSignIn = publicPathPattern => (request, response, next) => {
-  if (request.actor || publicPathPattern.test(request.path)) {
+/** A form's action has no page of its own, so a case's forms return to the case. */
+const getSignInParameters = ({method, path, originalUrl}) =>
+  method === 'POST'
+    ? {returnPath: CASE_PATH_PATTERN.exec(originalUrl)?.[0], hasExpired: true}
+    : {returnPath: path !== '/' && originalUrl};
+
+export const requireSignIn = (request, response, next) => {
+  if (request.actor || SIGN_IN_PATH_PATTERN.test(request.path)) {
     next();
     return;
   }
-  const query =
-    request.method === 'GET' && request.path !== '/'
-      ? `?${new URLSearchParams({returnPath: request.originalUrl})}`
-      : '';
-  response.redirect(303, `/office/sign-in${query}`);
+  response.redirect(
+    303,
+    buildUrl('/office/sign-in', getSignInParameters(request)),
+  );
 };
 
 export const requireAdministrator = (request, _response, next) => {
@@ -40,6 +50,7 @@ export const loadViewer = context => async (request, response, next) => {
     ]);
     response.locals.config = config;
     response.locals.viewer = {
+      id: actor.id,
       name: actor.name,
       role: actor.role,
       isAdministrator: actor.role === 'administrator',

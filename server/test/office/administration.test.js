@@ -145,12 +145,12 @@ test('reassigns a case', async () => {
 });
 
 test('tells officers of the same name apart by phone number', async () => {
-  const namesake = await provisionOfficer(server, lender.orgId, 'Asha Rao');
+  const officer = await provisionOfficer(server, lender.orgId, 'Asha Rao');
 
   const page = await browser.get('/office/cases/new');
 
-  expect(page.getTexts(`option[value=${namesake.id}]`)).toEqual([
-    `Asha Rao (${namesake.phone})`,
+  expect(page.getTexts(`option[value=${officer.id}]`)).toEqual([
+    `Asha Rao (${officer.phone})`,
   ]);
 });
 

@@ -103,6 +103,8 @@ test('keeps the filters in the link to the next page', async () => {
 test.each([
   ['page=2', '26–26 of 26'],
   ['page=99', '26–26 of 26'],
+  ['page=99999999999999999999', '1–25 of 26'],
+  ['search=%00ramesh', '1–25 of 26'],
   ['page=-1', '1–25 of 26'],
   ['page=x&status=x&search=a&search=b', '1–25 of 26'],
 ])('reads ?%s as cases %s', async (query, range) => {
@@ -117,8 +119,21 @@ test.each([
   ['/office', 'Nothing to review'],
   ['/office/cases?status=accepted', 'No cases with this status'],
   ['/office/cases?search=nobody', 'No cases match'],
+  ['/office/cases?search=100%', 'No cases match'],
+  ['/office/cases?officerId=%00', 'No cases match'],
 ])('explains why %s is empty', async (url, title) => {
   await createAssignedCase(lender);
 
   expect((await browser.get(url)).getTexts('.empty-state h2')).toEqual([title]);
+});
+
+test.each([
+  [300, 200],
+  [301, 400],
+])('responds to a search of %i characters with %i', async (length, status) => {
+  const search = ''.padEnd(length, 'a ');
+
+  expect((await browser.get(`/office/cases?search=${search}`)).status).toBe(
+    status,
+  );
 });

@@ -1,8 +1,11 @@
 import {describe, expect, test} from 'vitest';
 import {createVisitDiagrams} from '../../src/backOfficePages/presenters/diagram.js';
+import {summarizeFlags} from '../../src/backOfficePages/presenters/flags.js';
 import {createFormatters} from '../../src/backOfficePages/presenters/formatters.js';
+import {describeHistory} from '../../src/backOfficePages/presenters/history.js';
 import {getLatitudeAt} from '../support/cases.js';
 import {EXPECTED_POINT} from '../support/media.js';
+import {SCHEMAS} from '../support/openApi.js';
 
 const createFixNorth = (distanceM, number) => ({
   ...EXPECTED_POINT,
@@ -77,4 +80,34 @@ test.each([
   [4_025_000, '1:07:05'],
 ])('formats the position %i ms as %s', (positionMs, expected) => {
   expect(createFormatters().position(positionMs)).toBe(expected);
+});
+
+describe('flags', () => {
+  test.each(SCHEMAS.Flag.properties.code.enum)('%s has its texts', code => {
+    expect(summarizeFlags([{code}])).toMatchObject([
+      {label: expect.any(String), title: expect.any(String)},
+    ]);
+  });
+
+  test('an unknown code is never hidden', () => {
+    expect(() => summarizeFlags([{code: 'unknown'}])).toThrow(
+      'FLAG_TEXTS has no entry for flag code unknown',
+    );
+  });
+});
+
+describe('the history', () => {
+  const listTitles = action =>
+    describeHistory([{action, details: {}}]).map(({title}) => title);
+
+  test.each(SCHEMAS.AuditEntry.properties.action.enum)(
+    'does not show %s by its code',
+    action => {
+      expect(listTitles(action)).not.toContain(action);
+    },
+  );
+
+  test('shows an unknown action by its code', () => {
+    expect(listTitles('case.archived')).toEqual(['case.archived']);
+  });
 });

@@ -1,5 +1,5 @@
-import {beforeEach, describe, expect, test} from 'vitest';
-import {createLender, provisionOfficer} from '../support/accounts.js';
+import {beforeAll, beforeEach, describe, expect, test} from 'vitest';
+import {provisionOfficer, useLender} from '../support/accounts.js';
 import {
   acceptCase,
   assignCase,
@@ -21,10 +21,10 @@ import {signInNewStaff} from '../support/officeBrowser.js';
 import {useTestServer} from '../support/testServer.js';
 
 const server = useTestServer();
-let lender, browser;
+const lender = useLender(server);
+let browser;
 
-beforeEach(async () => {
-  lender = await createLender(server);
+beforeAll(async () => {
   browser = await signInNewStaff(server, lender, 'reviewer');
 });
 
@@ -121,6 +121,15 @@ test('says when a visit ended without a position', async () => {
   );
 });
 
+test.each([
+  ['1970-01-01T00:00:00.000Z', '1 Jan 1970'],
+  ['2099-12-31T00:00:00.000Z', '31 Dec 2099'],
+])('shows a visit from a clock that was set to %s', async (time, date) => {
+  const page = await openReportOfVisit({startedAt: time, deviceTime: time});
+
+  expect(page.getTexts('.visit-facts time')[0]).toContain(date);
+});
+
 test('counts the audio chunks that have not arrived', async () => {
   const loanCase = await createStartedCase(lender);
   const sessionId = loanCase.session.id;
@@ -151,14 +160,22 @@ test('marks collateral and gallery photos', async () => {
   ]);
 });
 
-test('leaves a deleted photo only in the history', async () => {
-  const loanCase = await createCaseInStatus(lender, 'in_progress');
-  await lender.officer.delete(`/media/${loanCase.photo.id}`).expect(204);
+describe('a deleted photo', () => {
+  let page;
 
-  const page = await openReport(loanCase);
+  beforeAll(async () => {
+    const loanCase = await createCaseInStatus(lender, 'in_progress');
+    await lender.officer.delete(`/media/${loanCase.photo.id}`).expect(204);
+    page = await openReport(loanCase);
+  });
 
-  expect(page.$('.photo-grid figure')).toHaveLength(0);
-  expect(page.getTexts('.timeline strong')[0]).toBe('Deleted a photo');
+  test('is not among the photos', () => {
+    expect(page.$('.photo-grid figure')).toHaveLength(0);
+  });
+
+  test('is in the history', () => {
+    expect(page.getTexts('.timeline strong')[0]).toBe('Deleted a photo');
+  });
 });
 
 test('lists the history newest first, with consecutive uploads as one entry', async () => {
@@ -217,6 +234,34 @@ describe('a decision', () => {
     expect(result.getTexts('.notice.danger')).toEqual([
       'This case has changed since you opened it. Review it again.',
     ]);
+  });
+
+  describe('after the sign-in has expired', () => {
+    let reviewer, signInPage;
+
+    beforeEach(async () => {
+      reviewer = await signInNewStaff(server, lender, 'reviewer');
+      const report = await reviewer.get(page.url);
+      await server
+        .database('signIns')
+        .where({userId: reviewer.user.id})
+        .delete();
+      signInPage = await reviewer.submit(report, '/rework', {
+        notes: 'Retake it.',
+      });
+    });
+
+    test('says that nothing was changed', () => {
+      expect(signInPage.getTexts('.notice.warning')).toEqual([
+        'Your sign-in expired, so nothing was changed. Sign in and try again.',
+      ]);
+    });
+
+    test('returns to the report after the next sign-in', async () => {
+      const result = await reviewer.signIn(reviewer.user.phone, signInPage.url);
+
+      expect(result.url).toBe(`/office/cases/${loanCase.id}`);
+    });
   });
 
   test('keeps the typed notes when another reviewer decided first', async () => {

@@ -93,6 +93,7 @@ describe('a reviewer', () => {
     '/office/import',
     '/office/import/template.csv',
     '/office/cases/new',
+    '/office/cases/:case/location',
   ])('cannot open %s', async path => {
     const page = await reviewer.get(fillPath(path));
 
@@ -108,6 +109,7 @@ describe('a reviewer', () => {
     '/office/import',
     '/office/cases/new',
     '/office/cases/:case/assign',
+    '/office/cases/:case/location',
   ])('cannot post to %s', async path => {
     const page = await reviewer.post(fillPath(path), {
       csrfToken: await reviewer.getCsrfToken(),
@@ -152,6 +154,18 @@ describe.each([
 
     expect((await outsider.get(fillPath(path))).status).toBe(404);
   });
+});
+
+test("the location form does not exist for another organization's administrator", async () => {
+  const outsider = await signInNewStaff(
+    server,
+    await createLender(server),
+    'administrator',
+  );
+
+  const page = await outsider.get(fillPath('/office/cases/:case/location'));
+
+  expect(page.status).toBe(404);
 });
 
 describe('CSRF protection', () => {

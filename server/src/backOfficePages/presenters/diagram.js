@@ -15,8 +15,12 @@ const roundLength = length => Math.round(length * 10) / 10;
 /** Returns the projection that centres `circles` (`{eastM, northM, radiusM}`) and fits them. */
 const fitProjection = (circles, padding) => {
   const measureAxis = axis => {
-    const min = Math.min(...circles.map(each => each[axis] - each.radiusM));
-    const max = Math.max(...circles.map(each => each[axis] + each.radiusM));
+    const min = Math.min(
+      ...circles.map(circle => circle[axis] - circle.radiusM),
+    );
+    const max = Math.max(
+      ...circles.map(circle => circle[axis] + circle.radiusM),
+    );
     return {centerM: (min + max) / 2, spanM: max - min};
   };
   const east = measureAxis('eastM');

@@ -5,7 +5,7 @@ import {LOCATION_CHECK_CHIPS} from './labels.js';
 const describeStartDistance = ({distanceM}) =>
   `started ${formatDistance(distanceM)} from the expected place.`;
 
-/** Each code of `services/flags.js`, most serious first. `describe` continues "Visit 1 …". */
+/** Each code of openapi.yaml's `Flag`, most serious first. `describe` continues "Visit 1 …". */
 const FLAG_TEXTS = {
   mocked_location: {
     tone: 'danger',
@@ -80,13 +80,23 @@ const FLAG_TEXTS = {
   },
 };
 
-/** Returns the texts and `flags` of each code that occurs, most serious first. */
-export const summarizeFlags = flags => {
-  const flagsByCode = groupBy(flags, 'code');
-  return Object.entries(FLAG_TEXTS)
-    .filter(([code]) => flagsByCode.has(code))
-    .map(([code, texts]) => ({...texts, flags: flagsByCode.get(code)}));
+const CODES_BY_SEVERITY = Object.keys(FLAG_TEXTS);
+
+/** A hidden flag would mislead a reviewer, so a code without texts is an error. */
+const getFlagTexts = code => {
+  if (!(code in FLAG_TEXTS)) {
+    throw new Error(`FLAG_TEXTS has no entry for flag code ${code}`);
+  }
+  return FLAG_TEXTS[code];
 };
+
+/** Returns the texts and `flags` of each code that occurs, most serious first. */
+export const summarizeFlags = flags =>
+  [...groupBy(flags, 'code')]
+    .sort(
+      ([a], [b]) => CODES_BY_SEVERITY.indexOf(a) - CODES_BY_SEVERITY.indexOf(b),
+    )
+    .map(([code, codeFlags]) => ({...getFlagTexts(code), flags: codeFlags}));
 
 /** Adds a sentence for each flag. `subjectsById` has the `{name, anchor}` of visits and media. */
 export const explainFlags = (flags, subjectsById) =>

@@ -15,6 +15,12 @@ const DESCRIBERS_BY_ACTION = {
     icon: 'account-switch-outline',
     title: `Reassigned to ${officerName}`,
   }),
+  'case.location_corrected': ({changes}) => ({
+    icon: 'map-marker-outline',
+    tone: 'warning',
+    title: 'Expected place corrected',
+    changes,
+  }),
   'case.edited': ({changes}) => ({
     icon: 'pencil-outline',
     title: 'Details changed',
@@ -54,7 +60,7 @@ const DESCRIBERS_BY_ACTION = {
   }),
 };
 
-const continuesUploads = (previous, entry) =>
+const isConsecutiveUpload = (previous, entry) =>
   entry.action === 'media.uploaded' &&
   previous?.action === entry.action &&
   previous.actorName === entry.actorName;
@@ -62,7 +68,7 @@ const continuesUploads = (previous, entry) =>
 const mergeConsecutiveUploads = entries => {
   const merged = [];
   for (const entry of entries) {
-    const earlierCount = continuesUploads(merged.at(-1), entry)
+    const earlierCount = isConsecutiveUpload(merged.at(-1), entry)
       ? merged.pop().repeatCount
       : 0;
     merged.push({...entry, repeatCount: earlierCount + 1});
@@ -70,15 +76,18 @@ const mergeConsecutiveUploads = entries => {
   return merged;
 };
 
-/** Returns the audit entries in a reviewer's words, newest first. A registration is left to its upload. */
+/** Returns the audit entries in a reviewer's words, newest first. Omits `media.registered`, which `media.uploaded` covers. */
 export const describeHistory = history =>
   mergeConsecutiveUploads(
     history.filter(({action}) => action !== 'media.registered'),
   )
     .map(({action, actorName, createdAt, details, repeatCount}) => ({
-      tone: 'neutral',
       actorName,
       createdAt,
-      ...DESCRIBERS_BY_ACTION[action](details, repeatCount),
+      tone: 'neutral',
+      // The log is append-only, so after a rollback it can hold a later release's actions.
+      icon: 'information-outline',
+      title: action,
+      ...DESCRIBERS_BY_ACTION[action]?.(details, repeatCount),
     }))
     .reverse();

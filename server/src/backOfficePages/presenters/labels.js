@@ -33,7 +33,7 @@ export const LOCATION_CHECK_CHIPS = {
   },
 };
 
-export const CASE_FIELD_LABELS = {
+export const LOAN_FIELD_LABELS = {
   loanAmount: 'Loan amount',
   emi: 'Monthly EMI',
   ratePct: 'Rate',
@@ -41,6 +41,13 @@ export const CASE_FIELD_LABELS = {
   borrowerName: 'Borrower',
   borrowerPhone: 'Phone',
   dealNumber: 'Deal number',
+};
+
+export const CASE_FIELD_LABELS = {
+  ...LOAN_FIELD_LABELS,
+  expectedAddress: 'Address',
+  expectedLat: 'Latitude',
+  expectedLng: 'Longitude',
 };
 
 export const SECTION_LABELS = {

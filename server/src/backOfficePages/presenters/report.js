@@ -5,6 +5,7 @@ import {
 } from '@doorstep/domain/location.js';
 import {FILE_EXTENSIONS} from '@doorstep/domain/media.js';
 import {groupBy, sumBy} from '../../collections.js';
+import {canCorrectLocation} from '../../services/expectedLocation.js';
 import {createVisitDiagrams} from './diagram.js';
 import {explainFlags} from './flags.js';
 import {describeHistory} from './history.js';
@@ -131,6 +132,7 @@ export const presentReport = (report, radii) => {
     expected,
     radii,
     officer: report.officers.find(({id}) => id === loanCase.officerId),
+    canCorrectLocation: canCorrectLocation(loanCase),
     canDecide: getNextStatus(loanCase.status, 'accept') !== null,
     flags: explainFlags(
       report.flags,

@@ -33,13 +33,13 @@ export const setUpAudioPlayer = root => {
     toggle.ariaLabel = audio.paused ? 'Play' : 'Pause';
   };
 
-  const play = () => {
+  const playAudio = () => {
     errorMessage.hidden = true;
     // A failure also fires `error`, and a seek rejects the pending play on purpose.
     audio.play().catch(() => {});
   };
 
-  const seek = (seconds, shouldPlay) => {
+  const seekAudio = (seconds, shouldPlay) => {
     const index = chunks.findLastIndex(chunk => chunk.startSeconds <= seconds);
     if (index !== chunkIndex || audio.error) {
       chunkIndex = index;
@@ -48,7 +48,7 @@ export const setUpAudioPlayer = root => {
     audio.currentTime = seconds - chunks[index].startSeconds;
     showPosition(seconds);
     if (shouldPlay) {
-      play();
+      playAudio();
     }
   };
 
@@ -56,13 +56,13 @@ export const setUpAudioPlayer = root => {
     if (!audio.paused) {
       audio.pause();
     } else if (chunkIndex === -1 || audio.error) {
-      seek(slider.valueAsNumber, true);
+      seekAudio(slider.valueAsNumber, true);
     } else {
-      play();
+      playAudio();
     }
   });
   slider.addEventListener('input', () =>
-    seek(slider.valueAsNumber, !audio.paused),
+    seekAudio(slider.valueAsNumber, !audio.paused),
   );
   speed.addEventListener('change', () => {
     // Loading the next chunk resets `playbackRate` to the default.
@@ -75,7 +75,7 @@ export const setUpAudioPlayer = root => {
   );
   audio.addEventListener('ended', () => {
     const nextChunk = chunks[chunkIndex + 1];
-    seek(nextChunk?.startSeconds ?? 0, Boolean(nextChunk));
+    seekAudio(nextChunk?.startSeconds ?? 0, Boolean(nextChunk));
   });
   audio.addEventListener('error', () => {
     audio.pause();

@@ -33,8 +33,33 @@ const focusFirstInvalidField = () => {
   field?.focus();
 };
 
+/**
+ * Stores a field's text in this tab when its form is sent, and restores it if the form appears
+ * again empty, as after an expired sign-in. The key names the user and the case's review round.
+ */
+const preserveDraft = field => {
+  const {draftKey} = field.dataset;
+  const draft = sessionStorage.getItem(draftKey);
+  sessionStorage.removeItem(draftKey);
+  if (draft && !field.value) {
+    field.value = draft;
+    field.dispatchEvent(new Event('input', {bubbles: true}));
+    field.closest('dialog').showModal();
+  }
+  field.form.addEventListener('submit', () =>
+    sessionStorage.setItem(draftKey, field.value),
+  );
+};
+
+const clearDraftsAtSignOut = () =>
+  document
+    .querySelector('[data-sign-out]')
+    ?.addEventListener('submit', () => sessionStorage.clear());
+
 export const setUpForms = () => {
   preventRepeatedSubmit();
   confirmLeavingTypedText();
   focusFirstInvalidField();
+  document.querySelectorAll('[data-draft-key]').forEach(preserveDraft);
+  clearDraftsAtSignOut();
 };

@@ -2,14 +2,10 @@ import {CASE_STATUSES} from '@doorstep/domain/caseStatus.js';
 import {Router} from 'express';
 import {countCasesByStatus} from '../../services/caseCounts.js';
 import {listCases} from '../../services/caseReports.js';
-import {
-  buildUrl,
-  describePaging,
-  fetchRequestedPage,
-  listOfficerOptions,
-  readQueryText,
-} from '../listing.js';
+import {listOfficerOptions} from '../officerOptions.js';
+import {describePaging, fetchRequestedPage} from '../paging.js';
 import {summarizeFlags} from '../presenters/flags.js';
+import {buildUrl, readQueryText, readSearchText} from '../queryString.js';
 import {renderPage} from '../rendering.js';
 
 const QUEUE_PATH = '/office';
@@ -33,7 +29,7 @@ export const createCaseListRouter = context => {
     const {actor} = request;
     const isQueue = path === QUEUE_PATH;
     const filters = {
-      search: readQueryText(request, 'search'),
+      search: readSearchText(request),
       officerId: readQueryText(request, 'officerId'),
     };
     const result = await fetchRequestedPage(request, pageRequest =>

@@ -1,6 +1,6 @@
 import {Router} from 'express';
 import {createCase} from '../../services/caseAssignment.js';
-import {listOfficerOptions} from '../listing.js';
+import {listOfficerOptions} from '../officerOptions.js';
 import {
   createRefusedForm,
   redirectWithFlash,

@@ -2,7 +2,7 @@ import {Router} from 'express';
 import {assignCase} from '../../services/caseAssignment.js';
 import {acceptCase, returnCaseForRework} from '../../services/caseDecisions.js';
 import {getVisitReport} from '../../services/caseReports.js';
-import {listOfficerOptions} from '../listing.js';
+import {listOfficerOptions} from '../officerOptions.js';
 import {presentReport} from '../presenters/report.js';
 import {
   createRefusedForm,

@@ -5,7 +5,7 @@ import {errors} from '../../errors.js';
 import {requestOtp, signInStaff} from '../../services/otp.js';
 import {signOut} from '../../services/tokens.js';
 import {pendingSignInCookie, sessionCookie} from '../cookies.js';
-import {readQueryText} from '../listing.js';
+import {readQueryText} from '../queryString.js';
 import {
   createRefusedForm,
   redirectWithFlash,
@@ -64,7 +64,8 @@ export const createSignInRouter = context => {
     if (request.actor) {
       response.redirect(303, returnPath);
     } else {
-      renderPage(response, 'signIn', {returnPath});
+      const hasExpired = 'hasExpired' in request.query;
+      renderPage(response, 'signIn', {returnPath, hasExpired});
     }
   });
 

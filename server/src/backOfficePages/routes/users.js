@@ -9,8 +9,9 @@ import {
   updateOfficer,
   updateStaff,
 } from '../../services/users.js';
-import {describePaging, fetchRequestedPage, readQueryText} from '../listing.js';
+import {describePaging, fetchRequestedPage} from '../paging.js';
 import {USER_TYPE_TEXTS} from '../presenters/labels.js';
+import {readSearchText} from '../queryString.js';
 import {
   createRefusedForm,
   redirectWithFlash,
@@ -39,7 +40,7 @@ export const createUserRouter = (context, userType) => {
 
   const renderList = async (request, response, data = {}) => {
     const {actor} = request;
-    const search = readQueryText(request, 'search');
+    const search = readSearchText(request);
     const result = await fetchRequestedPage(request, pageRequest =>
       listUsers(context, actor, {search, ...pageRequest}),
     );
