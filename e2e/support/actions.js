@@ -6,7 +6,15 @@ import {getExpectedPoint} from '../../src/domain/location.js';
 export const getButton = (page, name) =>
   page.getByRole('button', {name, exact: true});
 
-export const pressButton = (page, name) => getButton(page, name).click();
+/**
+ * A mouse click is lost when a toast slides over the button between its down and up events,
+ * which a phone's touch is not. So this checks that the button can be pressed, then sends one event.
+ */
+export const pressButton = async (page, name) => {
+  const button = getButton(page, name);
+  await button.click({trial: true});
+  await button.dispatchEvent('click');
+};
 
 /** Screens lower in the stack stay mounted, so their text is excluded. */
 export const getVisibleText = (page, text) =>
