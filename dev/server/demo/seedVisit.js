@@ -44,7 +44,7 @@ const storeFile = async (context, officer, bytes, fields) => {
     mediaId: id,
     chunkIndex,
     chunks: [Buffer.from(bytes)],
-    wasCut: () => false,
+    wasAborted: () => false,
   });
 };
 

@@ -101,7 +101,7 @@ export const createFileMediaStore = rootDirectory => {
     async writePartial(key, chunks) {
       const namePrefix = getPartialPrefix(key);
       const earlierPartials = await listPartials(namePrefix);
-      // The longest one stays, since this attempt can be cut before it gets as far.
+      // The longest one stays, since this attempt can be aborted before it gets as far.
       await removeFiles(earlierPartials.slice(1));
 
       const filePath = path.join(partialDirectory, namePrefix + randomUUID());

@@ -97,7 +97,7 @@ export const createOfficerRouter = context => {
       range: parseContentRange(request.get('Content-Range')),
       contentLength: contentLength && Number(contentLength),
       chunks: readBodyUntilAborted(request),
-      wasCut: () => request.readableAborted,
+      wasAborted: () => request.readableAborted,
     });
     response.json(progress);
   });

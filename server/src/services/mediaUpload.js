@@ -68,7 +68,7 @@ const receiveFile = async (mediaStore, file, upload) => {
   const byteCount = verifier.getByteCount();
   if (
     byteCount < file.sizeBytes &&
-    (upload.wasCut() || byteCount === end + 1)
+    (upload.wasAborted() || byteCount === end + 1)
   ) {
     return false;
   }
@@ -124,7 +124,7 @@ const reloadFile = async ({database, mediaStore}, {mediaId, chunkIndex}) => {
  * @param {{start: number, end: number, total: number}} [upload.range] `end` is inclusive.
  * @param {number} [upload.contentLength]
  * @param {AsyncIterable<Buffer>} upload.chunks
- * @param {() => boolean} upload.wasCut Whether `chunks` ended because the connection closed.
+ * @param {() => boolean} upload.wasAborted Whether `chunks` ended because the connection closed.
  */
 export const uploadFile = async (context, officer, upload) => {
   const {database, mediaStore} = context;
