@@ -6,6 +6,10 @@ import {toGeotag} from '@records/mediaRecords';
 import {findMedia, findSession, listMedia} from '@records/queries';
 import {sumBy} from '@utils/collections';
 
+/** Returns the change that removes the notice of an interrupted visit, if it concerns `caseId`. */
+export const removeVisitNotice = ({meta: {visitNotice}}, caseId) =>
+  visitNotice?.caseId === caseId ? [removeRecord('meta', visitNotice)] : [];
+
 /** Returns the changes that store a new session and mark its visit as running. */
 export const listStartChanges = (records, start) => {
   const {officerId, caseId, sessionId, directoryPath, fix, startedAt} = start;
@@ -47,11 +51,8 @@ export const listStartChanges = (records, start) => {
     capturedAt: startedAt,
     ...toGeotag(fix),
   };
-  const {visitNotice} = records.meta;
   return [
-    ...(visitNotice?.caseId === caseId
-      ? [removeRecord('meta', visitNotice)]
-      : []),
+    ...removeVisitNotice(records, caseId),
     putRecord('sessions', session),
     putRecord('meta', {
       id: 'visit',
@@ -88,7 +89,7 @@ export const estimateEnd = records => {
   );
   const startedAtMs = Date.parse(getRunningSession(records).startedAt);
   const endedAt = new Date(startedAtMs + durationMs).toISOString();
-  return {endedAt, durationMs, audioGaps, fix: null, notes: null};
+  return {endedAt, durationMs, audioGaps, fix: null};
 };
 
 const createVisitNotice = (records, reason) => {
@@ -128,7 +129,7 @@ export const listEndChanges = (records, end, interruptionReason) => {
       audioMediaId: audioChunkCount > 0 ? visit.audio.id : null,
       audioChunkCount,
       audioGaps: end.audioGaps,
-      notes: end.notes,
+      notes: interruptionReason ? (visit.draftNotes ?? null) : end.notes,
       isLocationMocked: session.isLocationMocked || geotag.isLocationMocked,
       wasInterrupted: interruptionReason !== null,
     }),

@@ -49,7 +49,7 @@ export const createVisitController = ({listener, ...context}) => {
 
   // If this fails, the visit screen shows the stopped recording and offers End visit.
   const endForFullStorage = () =>
-    end({notes: null, interruptionReason: 'storageFull'}).catch(() => {});
+    end({interruptionReason: 'storageFull'}).catch(() => {});
 
   const start = createSingleFlight(async (caseId, radii) => {
     const records = recordStore.getRecords();

@@ -1,4 +1,5 @@
 import {FormikProvider} from 'formik';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import AppText from '@components/base/AppText';
@@ -22,11 +23,32 @@ const AttachDocumentSheet = ({caseId, sessionId, onClose}) => {
   const {t} = useTranslation();
   const {formatSize} = useFormatters();
   const permissions = useGeotagPermission();
-  const {form, file, pickFile, isRunning, error} = useDocumentAttachment({
-    caseId,
-    sessionId,
-    onAttached: onClose,
-  });
+  const {form, file, hasTypedTitle, pickFile, isRunning, error} =
+    useDocumentAttachment({
+      caseId,
+      sessionId,
+      onAttached: onClose,
+    });
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // A press outside the sheet is often meant only to hide the keyboard.
+  const requestClose = () =>
+    hasTypedTitle ? setIsConfirmingDiscard(true) : onClose();
+
+  const discardFooter = (
+    <>
+      <Button
+        label={t('media.document.discard')}
+        variant="destructive"
+        onPress={onClose}
+      />
+      <Button
+        label={t('loan.discard.cancel')}
+        variant="neutral"
+        onPress={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
 
   const footer = (
     <>
@@ -49,9 +71,13 @@ const AttachDocumentSheet = ({caseId, sessionId, onClose}) => {
   return (
     <PermissionSheet
       permissions={permissions}
-      title={t('media.document.title')}
-      footer={footer}
-      onClose={() => !isRunning && onClose()}>
+      title={t(
+        isConfirmingDiscard
+          ? 'media.document.discardTitle'
+          : 'media.document.title',
+      )}
+      footer={isConfirmingDiscard ? discardFooter : footer}
+      onClose={() => !isRunning && requestClose()}>
       {file ? (
         <FormikProvider value={form}>
           <InfoRow

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import Button from '@components/buttons/Button';
 import ErrorNotice from '@components/feedback/ErrorNotice';
@@ -9,19 +9,27 @@ import TextField from '@components/inputs/TextField';
 import ConfirmationSheet from '@components/sheets/ConfirmationSheet';
 import {TEXT_LIMITS} from '@domain/loanFields';
 import {useSheetAction} from '@hooks/useSheetAction';
-import {endVisit} from '@redux/thunks/visit';
-import {showToast} from '@utils/toasts';
+import {selectDraftNotes} from '@redux/selectors/visit';
+import {endVisit, saveDraftNotes} from '@redux/thunks/visit';
+import {showErrorToast, showToast} from '@utils/toasts';
 
-/** The notes outlive the confirmation sheet, so closing it or a failed save loses nothing. */
+/** Closing the confirmation stores the notes as a draft, which persists across navigation and a process kill. */
 const EndVisitButton = ({isStopped, hasPhotos}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [notes, setNotes] = useState('');
+  const [notes, setNotes] = useState(useSelector(selectDraftNotes));
   const [end, isEnding, error] = useSheetAction(async () => {
     await dispatch(endVisit(notes));
     showToast(t('visit.end.saved'));
   });
+
+  const closeSheet = () => {
+    if (!isEnding) {
+      setIsConfirming(false);
+      dispatch(saveDraftNotes(notes)).catch(showErrorToast);
+    }
+  };
 
   return (
     <>
@@ -40,7 +48,7 @@ const EndVisitButton = ({isStopped, hasPhotos}) => {
         confirmLabel={t('visit.end.confirm')}
         cancelLabel={t(isStopped ? 'common.close' : 'visit.end.keepRecording')}
         onConfirm={end}
-        onClose={() => !isEnding && setIsConfirming(false)}>
+        onClose={closeSheet}>
         <ErrorNotice error={error} />
         {!hasPhotos && (
           <Notice

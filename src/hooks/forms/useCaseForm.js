@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 
 import {EDITABLE_FIELDS} from '@domain/loanFields';
 import {useAsyncAction} from '@hooks/useAsyncAction';
+import {useGateDeferral} from '@hooks/useGateDeferral';
 import {editCase} from '@redux/thunks/cases';
 import {
   createCaseSchema,
@@ -44,7 +45,9 @@ export const useCaseForm = loanCase => {
     onSubmit: save,
   });
 
-  usePreventRemove(form.dirty && !isSaved, ({data}) =>
+  const hasUnsavedChanges = form.dirty && !isSaved;
+  useGateDeferral(hasUnsavedChanges);
+  usePreventRemove(hasUnsavedChanges, ({data}) =>
     setBlockedAction(data.action),
   );
   useEffect(() => {

@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 import {object, string} from 'yup';
 
 import {TEXT_LIMITS} from '@domain/loanFields';
+import {useGateDeferral} from '@hooks/useGateDeferral';
 import {useSheetAction} from '@hooks/useSheetAction';
 import {useServices} from '@providers/ServicesProvider';
 import {attachDocument, pickDocument} from '@redux/thunks/capture';
@@ -64,5 +65,15 @@ export const useDocumentAttachment = ({caseId, sessionId, onAttached}) => {
     onSubmit: ({title}) => runStep(() => attach(title.trim())),
   });
 
-  return {form, file, pickFile: () => runStep(pick), isRunning, error};
+  const hasTypedTitle = !['', suggestTitle(file)].includes(form.values.title);
+  useGateDeferral(isRunning || file !== null || hasTypedTitle);
+
+  return {
+    form,
+    file,
+    hasTypedTitle,
+    pickFile: () => runStep(pick),
+    isRunning,
+    error,
+  };
 };

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 
+import {useGateDeferral} from '@hooks/useGateDeferral';
 import {useSheetAction} from '@hooks/useSheetAction';
 import {useServices} from '@providers/ServicesProvider';
 
@@ -51,6 +52,8 @@ export const useGalleryImport = ({caseId, sessionId}) => {
       throw errors[0];
     }
   });
+
+  useGateDeferral(isImporting || progress !== null);
 
   return {importPhotos, isImporting, progress, error};
 };

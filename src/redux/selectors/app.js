@@ -6,9 +6,13 @@ export const selectOfficer = state => state.app.officer;
 
 export const selectIsSignInExpired = state => state.app.isSignInExpired;
 
-/** A running visit can be finished after the sign-in has expired. */
-export const selectIsSignedIn = ({app, records}) =>
-  app.officer !== null && (!app.isSignInExpired || Boolean(records.meta.visit));
+/** A running visit or an unsaved form can be finished despite an expired sign-in or the update gate. */
+const selectAreGatesDeferred = ({app, records}) =>
+  Boolean(records.meta.visit) || app.gateDeferralCount > 0;
+
+export const selectIsSignedIn = state =>
+  state.app.officer !== null &&
+  (!state.app.isSignInExpired || selectAreGatesDeferred(state));
 
 export const selectSettings = state => state.app.settings;
 
@@ -19,11 +23,10 @@ export const selectAppVersion = state => state.app.appVersion;
 export const selectIsOffline = ({app}) =>
   !app.isConnected || !app.isServerReachable;
 
-/** A running visit can be finished before the update gate closes. */
-export const selectIsUpdateRequired = ({app, records}) =>
-  app.launchPhase === 'ready' &&
-  getUpdateStatus(app.appVersion, app.config) === 'required' &&
-  !records.meta.visit;
+export const selectIsUpdateRequired = state =>
+  state.app.launchPhase === 'ready' &&
+  getUpdateStatus(state.app.appVersion, state.app.config) === 'required' &&
+  !selectAreGatesDeferred(state);
 
 export const selectIsUpdateBannerVisible = ({app}) =>
   app.launchPhase === 'ready' &&

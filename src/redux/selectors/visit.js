@@ -16,3 +16,6 @@ export const selectLocation = state => state.live.location;
 /** `{reason, caseId, sessionId, audioDurationMs, photoCount}` of an interrupted visit, or null. */
 export const selectVisitNotice = state =>
   state.records.meta.visitNotice ?? null;
+
+export const selectDraftNotes = state =>
+  state.records.meta.visit?.draftNotes ?? '';

@@ -7,6 +7,8 @@ const initialState = {
   appVersion: null,
   officer: null,
   isSignInExpired: false,
+  /** The number of mounted forms that defer the update gate and the sign-in screen. */
+  gateDeferralCount: 0,
   isConnected: true,
   isServerReachable: true,
   settings: {
@@ -59,6 +61,12 @@ export const appSlice = createSlice({
     signInExpired: state => {
       state.isSignInExpired = true;
     },
+    gateDeferralAdded: state => {
+      state.gateDeferralCount += 1;
+    },
+    gateDeferralRemoved: state => {
+      state.gateDeferralCount -= 1;
+    },
     connectionChanged: (state, {payload: isConnected}) => {
       state.isConnected = isConnected;
     },
@@ -77,6 +85,8 @@ export const {
   accountOpened,
   accountClosed,
   signInExpired,
+  gateDeferralAdded,
+  gateDeferralRemoved,
   connectionChanged,
   reachabilityChanged,
 } = appSlice.actions;

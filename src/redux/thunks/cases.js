@@ -1,5 +1,6 @@
 import {getNextStatus} from '@domain/caseStatus';
 import {EDITABLE_FIELDS} from '@domain/loanFields';
+import {removeVisitNotice} from '@recording/sessionChanges';
 import {assertCaseUnlocked, assertEvidenceComplete} from '@records/guards';
 import {enqueueJobs, removeJobs} from '@records/jobChanges';
 import {getCase, listCaseJobs} from '@records/queries';
@@ -52,7 +53,10 @@ export const completeCase = caseId =>
     }
     assertEvidenceComplete(records, caseId);
     assertTransition(records, caseId, 'complete');
-    return enqueueJobs(records, caseId, [{action: 'completeCase'}]);
+    return [
+      ...removeVisitNotice(records, caseId),
+      ...enqueueJobs(records, caseId, [{action: 'completeCase'}]),
+    ];
   });
 
 /** Queues the forward. Rejects with `uploads_pending` while any other job of the case exists. */
