@@ -15,7 +15,7 @@ test('with cases', async ({page, device, server, capture}) => {
   await expect(getCaseCard(page, 'Kaveri Textiles')).toBeVisible();
   await capture('assigned');
 
-  await page.getByLabel(/^Search/).fill('bakery');
+  await page.getByRole('searchbox').fill('bakery');
   await capture('assigned-no-match');
   await pressButton(page, 'Clear search');
 

@@ -8,7 +8,7 @@ import Skeleton from './Skeleton';
 
 const CARD_COUNT = 4;
 
-const ListSkeleton = ({hasToolbar}) => {
+const ListSkeleton = () => {
   const {t} = useTranslation();
   const {tw} = useTheme();
   return (
@@ -17,7 +17,7 @@ const ListSkeleton = ({hasToolbar}) => {
       role="progressbar"
       aria-label={t('common.loading')}
       style={tw`gap-3`}>
-      {hasToolbar && <Skeleton style={tw`h-12.5 rounded-control`} />}
+      <Skeleton style={tw`h-12.5 rounded-control`} />
       {Array.from({length: CARD_COUNT}, (_, index) => (
         <Card key={index}>
           <View style={tw`flex-row items-center gap-3`}>

@@ -10,6 +10,7 @@ import ListSkeleton from '@components/feedback/ListSkeleton';
 import OfflineBanner from '@components/feedback/OfflineBanner';
 import UpdateBanner from '@components/feedback/UpdateBanner';
 import TabHeader from '@components/headers/TabHeader';
+import SearchField from '@components/inputs/SearchField';
 import InterruptedVisitNotice from '@components/visit/InterruptedVisitNotice';
 import {useCaseSync} from '@hooks/data/useServerState';
 import {useAsyncAction} from '@hooks/useAsyncAction';
@@ -19,14 +20,18 @@ import {getErrorMessage} from '@utils/toasts';
 
 import Screen from './Screen';
 
-/** A tab's header, banners and refreshable list, with the states before the first sync. */
+/**
+ * A tab's header, banners, search and refreshable list, with the states before the first sync.
+ * `items` are those that match `query`.
+ */
 const TabScreen = ({
   title,
   summary,
   hasAge,
   items,
   renderItem,
-  toolbar,
+  query,
+  onQueryChange,
   emptyState,
 }) => {
   const {t} = useTranslation();
@@ -45,11 +50,20 @@ const TabScreen = ({
   useScrollToTop(listRef);
 
   const renderEmptyList = () => {
+    if (query !== '') {
+      return (
+        <EmptyState
+          icon="magnify"
+          title={t('lists.search.emptyTitle')}
+          message={t('lists.search.emptyMessage')}
+        />
+      );
+    }
     if (hasSynced) {
       return emptyState;
     }
     if (!sync.error) {
-      return <ListSkeleton hasToolbar={toolbar !== undefined} />;
+      return <ListSkeleton />;
     }
     return (
       <EmptyState
@@ -90,7 +104,9 @@ const TabScreen = ({
             <OfflineBanner />
             <UpdateBanner />
             <InterruptedVisitNotice />
-            {toolbar}
+            {(items.length > 0 || query !== '') && (
+              <SearchField value={query} onChangeText={onQueryChange} />
+            )}
             {/* Adds one gap below the last banner, and none when there is no banner. */}
             <View />
           </View>

@@ -25,7 +25,7 @@ const listCases = weakMapMemoize((snapshots, ...jobs) => {
 });
 
 /** Upload jobs are left out, so that saving or sending a file does not sort the tabs again. */
-const selectCases = createSelector(
+export const selectCases = createSelector(
   [state => state.records.cases, selectJobs],
   (snapshots, jobs) => listCases(snapshots, ...jobs.filter(isCaseChange)),
 );

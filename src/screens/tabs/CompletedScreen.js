@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import CompletedCaseCard from '@components/cards/CompletedCaseCard';
 import EmptyState from '@components/feedback/EmptyState';
 import TabScreen from '@components/layout/TabScreen';
+import {useCaseSearch} from '@hooks/useCaseSearch';
 import {selectCompletedCases, selectLockReason} from '@redux/selectors/cases';
 
 const renderCase = ({item}) => <CompletedCaseCard loanCase={item} />;
@@ -17,6 +18,7 @@ const summarizeCounts = (countsByStatus, t) =>
 const CompletedScreen = () => {
   const {t} = useTranslation();
   const cases = useSelector(selectCompletedCases);
+  const {query, setQuery, matchingCases} = useCaseSearch(cases);
   // A case whose forward is queued is locked, and needs nothing more from the officer.
   const unforwardedCount = useSelector(
     state =>
@@ -36,8 +38,10 @@ const CompletedScreen = () => {
         {completed: unforwardedCount, forwarded: forwardedCount},
         t,
       )}
-      items={cases}
+      items={matchingCases}
       renderItem={renderCase}
+      query={query}
+      onQueryChange={setQuery}
       emptyState={
         <EmptyState
           icon="check-circle-outline"

@@ -6,9 +6,11 @@ import RecentSessionCard from '@components/cards/RecentSessionCard';
 import EmptyState from '@components/feedback/EmptyState';
 import SectionLabel from '@components/headers/SectionLabel';
 import TabScreen from '@components/layout/TabScreen';
+import {useCaseSearch} from '@hooks/useCaseSearch';
 import {useCurrentTimeMs} from '@hooks/useCurrentTimeMs';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
+import {selectCases} from '@redux/selectors/cases';
 import {selectRecentSessions} from '@redux/selectors/evidence';
 
 /** Keeps "Today" and "Yesterday" right when the screen stays mounted past midnight. */
@@ -19,6 +21,13 @@ const RecentScreen = () => {
   const {tw} = useTheme();
   const {formatDay} = useFormatters();
   const sessions = useSelector(selectRecentSessions);
+  const {query, setQuery, matchingCases} = useCaseSearch(
+    useSelector(selectCases),
+  );
+  const matchingCaseIds = new Set(matchingCases.map(({id}) => id));
+  const matchingSessions = sessions.filter(({caseId}) =>
+    matchingCaseIds.has(caseId),
+  );
   const weekStartedAt = dayjs(useCurrentTimeMs(DAY_CHECK_INTERVAL_MS))
     .subtract(1, 'week')
     .toISOString();
@@ -29,7 +38,10 @@ const RecentScreen = () => {
   const renderSession = ({item: session, index}) => {
     const isFirstOfDay =
       index === 0 ||
-      !dayjs(session.startedAt).isSame(sessions[index - 1].startedAt, 'day');
+      !dayjs(session.startedAt).isSame(
+        matchingSessions[index - 1].startedAt,
+        'day',
+      );
     return (
       <>
         {isFirstOfDay && (
@@ -50,8 +62,10 @@ const RecentScreen = () => {
           ? t('lists.recent.summary', {count: weekSessionCount})
           : null
       }
-      items={sessions}
+      items={matchingSessions}
       renderItem={renderSession}
+      query={query}
+      onQueryChange={setQuery}
       emptyState={
         <EmptyState
           icon="history"

@@ -132,3 +132,25 @@ test('a queued forward no longer counts as one to forward', async () => {
 
   expect(screen.queryByText('1 to forward')).toBeNull();
 });
+
+test('a failed upload is not also counted as pending', async () => {
+  await openCompleted({records: {jobs: [buildJob({state: 'failed'})]}});
+
+  expect(screen.getByText('1 failed')).toBeOnTheScreen();
+});
+
+test('search keeps only the matching cases', async () => {
+  const otherCase = buildCase({
+    id: 'case-2',
+    borrowerName: 'Royal Printers',
+    status: 'accepted',
+  });
+  const {user} = await openCompleted({
+    records: {cases: [FORWARDED_CASE, otherCase]},
+  });
+
+  await user.paste(screen.getByRole('searchbox'), 'royal');
+
+  expect(screen.getByText('Royal Printers')).toBeOnTheScreen();
+  expect(screen.queryByText('Kaveri Textiles')).toBeNull();
+});

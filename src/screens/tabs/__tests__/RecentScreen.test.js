@@ -76,3 +76,19 @@ test('a row opens its session', async () => {
 
   expect(await screen.findByText('Stock counted')).toBeOnTheScreen();
 });
+
+test('search keeps only the sessions of matching cases', async () => {
+  const otherCase = buildCase({id: 'case-2', borrowerName: 'Royal Printers'});
+  const {user} = await openRecent({
+    cases: [buildCase(), otherCase],
+    sessions: [
+      buildSession(),
+      buildSession({id: 'session-2', caseId: 'case-2'}),
+    ],
+  });
+
+  await user.paste(screen.getByRole('searchbox'), 'royal');
+
+  expect(screen.getByText('Royal Printers')).toBeOnTheScreen();
+  expect(screen.queryByText('Kaveri Textiles')).toBeNull();
+});
