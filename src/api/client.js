@@ -1,7 +1,7 @@
 import axios from 'axios';
 import {createNetworkError, getResponseError} from './errors';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 const createAxiosInstance = ({apiUrl, httpAdapter}) =>
   axios.create({

@@ -1,5 +1,5 @@
 /** Each family is named after its file in assets/fonts, which both platforms resolve. */
-export const FONTS = {
+const FONTS = {
   heading: 'Poppins-SemiBold',
   medium: 'Poppins-Medium',
   regular: 'Poppins-Regular',

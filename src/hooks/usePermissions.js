@@ -28,7 +28,7 @@ export const usePermissions = names => {
     return appState.subscribe(isActive => isActive && refresh());
   }, [appState, refresh]);
 
-  // Android's `check` reports a blocked permission as denied, so a refusal leads to the settings.
+  // Android's `check` reports a blocked permission as denied, so the request after a refusal opens the settings.
   const canPrompt = name =>
     PROMPTABLE_STATUSES.includes(statuses[name]) &&
     !promptedNames.includes(name);

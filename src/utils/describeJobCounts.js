@@ -22,3 +22,12 @@ export const describeJobCounts = ({pendingCount, failedCount}) => {
     tone: 'neutral',
   };
 };
+
+/** Returns "2 uploads pending · 1 failed", without a count of zero. */
+export const formatJobCounts = ({pendingCount, failedCount}) =>
+  [
+    pendingCount > 0 && i18n.t('uploads.pendingCount', {count: pendingCount}),
+    failedCount > 0 && i18n.t('uploads.state.failed', {count: failedCount}),
+  ]
+    .filter(Boolean)
+    .join(' · ');

@@ -5,7 +5,7 @@ import {useTheme} from '@providers/ThemeProvider';
 import AppText from './AppText';
 import IconTile from './IconTile';
 
-/** An icon tile beside a title and a caption. `children` sit at the trailing edge. */
+/** An icon tile beside a title and a caption. `children` render at the trailing edge. */
 const InfoRow = ({icon, tone, title, caption, style, children}) => {
   const {tw} = useTheme();
   return (

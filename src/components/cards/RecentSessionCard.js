@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,13 +6,12 @@ import {useSelector} from 'react-redux';
 import AppText from '@components/base/AppText';
 import Chip from '@components/chips/Chip';
 import LocationCheckChip from '@components/chips/LocationCheckChip';
-import {SCREENS} from '@constants/screens';
 import {useIsCompact} from '@hooks/useIsCompact';
+import {useSessionLink} from '@hooks/useSessionLink';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectCase} from '@redux/selectors/cases';
 import {selectSessionJobCounts} from '@redux/selectors/jobs';
-import {selectRunningSession} from '@redux/selectors/visit';
 import {describeJobCounts} from '@utils/describeJobCounts';
 
 import Card from './Card';
@@ -23,7 +21,7 @@ const RecentSessionCard = ({session}) => {
   const {tw} = useTheme();
   const {formatDuration, formatTime, formatTimeRange} = useFormatters();
   const isCompact = useIsCompact();
-  const navigation = useNavigation();
+  const {isRunning, openSession} = useSessionLink(session);
   const {id: sessionId, caseId, startedAt, endedAt} = session;
   const borrowerName = useSelector(
     state => selectCase(state, caseId)?.borrowerName,
@@ -31,18 +29,10 @@ const RecentSessionCard = ({session}) => {
   const jobCounts = useSelector(state =>
     selectSessionJobCounts(state, caseId, sessionId),
   );
-  const isRunning = useSelector(
-    state => selectRunningSession(state)?.id === sessionId,
-  );
 
   const duration = endedAt && (
     <AppText variant="value">{formatDuration(session.durationMs)}</AppText>
   );
-
-  const openSession = () =>
-    isRunning
-      ? navigation.navigate(SCREENS.visit)
-      : navigation.navigate(SCREENS.sessionDetail, {caseId, sessionId});
 
   return (
     <Card onPress={openSession}>

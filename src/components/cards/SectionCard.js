@@ -5,7 +5,7 @@ import {useTheme} from '@providers/ThemeProvider';
 
 import Card from './Card';
 
-/** A card with a heading. `action` sits at the heading's trailing edge. */
+/** A card with a heading. `action` renders at the heading's trailing edge. */
 const SectionCard = ({title, action, children}) => {
   const {tw} = useTheme();
   return (

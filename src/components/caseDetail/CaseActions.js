@@ -8,7 +8,7 @@ import {useTheme} from '@providers/ThemeProvider';
 
 import CompleteCaseButton from './CompleteCaseButton';
 
-/** The pinned actions of a case that is with its officer. */
+/** The pinned actions of a case that its officer can still act on. */
 const CaseActions = ({loanCase, canStartVisit, onStartVisit}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();

@@ -16,7 +16,7 @@ import {showToast} from '@utils/toasts';
 
 import VisitsCard from './VisitsCard';
 
-/** A case's photos, visits and documents. `visitsAction` sits in the heading of the visits. */
+/** A case's photos, visits and documents. `visitsAction` renders in the heading of the visits. */
 const CaseEvidence = ({caseId, visitsAction}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ const CaseEvidence = ({caseId, visitsAction}) => {
     <>
       <PhotosCard
         photos={photos}
-        importSession={canChange && photos.length === 0 ? sessions[0] : null}
+        importSession={canChange ? sessions[0] : null}
         action={
           canChange &&
           photos.length > 0 && (

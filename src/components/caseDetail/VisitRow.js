@@ -1,31 +1,21 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import AppText from '@components/base/AppText';
 import Icon from '@components/base/Icon';
 import IconText from '@components/base/IconText';
 import Touchable from '@components/base/Touchable';
 import LocationCheckChip from '@components/chips/LocationCheckChip';
-import {SCREENS} from '@constants/screens';
+import {useSessionLink} from '@hooks/useSessionLink';
 import {useSessionTimeText} from '@hooks/useSessionTimeText';
 import {useTheme} from '@providers/ThemeProvider';
-import {selectRunningSession} from '@redux/selectors/visit';
 
 /** Opens a session. `children` is its player, if it has audio. */
 const VisitRow = ({session, children}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const navigation = useNavigation();
+  const {isRunning, openSession} = useSessionLink(session);
   const timeText = useSessionTimeText(session);
-  const {id: sessionId, caseId} = session;
-  const isRunning = useSelector(selectRunningSession)?.id === sessionId;
-
-  const openSession = () =>
-    isRunning
-      ? navigation.navigate(SCREENS.visit)
-      : navigation.navigate(SCREENS.sessionDetail, {caseId, sessionId});
 
   return (
     <View>

@@ -4,7 +4,7 @@ import AppText from '@components/base/AppText';
 import IconText from '@components/base/IconText';
 import {useTheme} from '@providers/ThemeProvider';
 
-/** A tinted banner. `trailing` sits beside the first row, and `children` below the message. */
+/** A tinted banner. `trailing` renders beside the first row, and `children` below the message. */
 const Notice = ({
   tone = 'neutral',
   icon,

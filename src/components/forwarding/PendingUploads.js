@@ -9,6 +9,7 @@ import ProgressBar from '@components/feedback/ProgressBar';
 import {SCREENS} from '@constants/screens';
 import {useTheme} from '@providers/ThemeProvider';
 import {selectCaseMedia} from '@redux/selectors/evidence';
+import {formatJobCounts} from '@utils/describeJobCounts';
 
 const PendingUploads = ({caseId, pendingCount, failedCount}) => {
   const {t} = useTranslation();
@@ -26,9 +27,7 @@ const PendingUploads = ({caseId, pendingCount, failedCount}) => {
           variant={failedCount > 0 ? 'captionStrong' : 'caption'}
           color={failedCount > 0 ? 'danger' : 'textMuted'}
           style={tw`flex-1`}>
-          {t('uploads.pendingCount', {count: unsentCount})}
-          {failedCount > 0 &&
-            ` · ${t('uploads.state.failed', {count: failedCount})}`}
+          {formatJobCounts({pendingCount, failedCount})}
         </AppText>
         <TextButton
           label={t('lists.forward.view')}

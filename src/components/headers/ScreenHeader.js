@@ -6,7 +6,7 @@ import AppText from '@components/base/AppText';
 import IconButton from '@components/buttons/IconButton';
 import {useTheme} from '@providers/ThemeProvider';
 
-/** The header of a stack screen. `children` sit at its trailing edge. */
+/** The header of a stack screen. `children` render at its trailing edge. */
 const ScreenHeader = ({title, subtitle, children}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();

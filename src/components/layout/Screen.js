@@ -8,8 +8,8 @@ import {useTheme} from '@providers/ThemeProvider';
 
 /**
  * Keeps a screen clear of the system bars and the keyboard, with `header` and `footer` pinned.
- * `bottomBar` is pinned above `footer`, at full width.
- * Clear `isScrollable` when `children` hold their own list.
+ * `bottomBar` is pinned above `footer`, and hidden while the keyboard is visible.
+ * Clear `isScrollable` when `children` contain their own list.
  */
 const Screen = ({
   header,
@@ -48,7 +48,7 @@ const Screen = ({
         ) : (
           <View style={[tw`flex-1`, contentStyle]}>{children}</View>
         )}
-        {bottomBar}
+        {!isKeyboardVisible && bottomBar}
         {footer && (
           <View
             style={tw.style(

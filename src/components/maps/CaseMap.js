@@ -12,7 +12,7 @@ import LocationDiagram from './LocationDiagram';
 
 const HEIGHT = 144;
 
-/** The case's expected place, and a `position` in the colour of its `locationCheck`. */
+/** The case's expected location, and a `position` in the colour of its `locationCheck`. */
 const CaseMap = ({
   loanCase,
   position = null,

@@ -44,7 +44,7 @@ const calculateLayout = ({eastM, northM}, radiusM, height) => {
   };
 };
 
-/** The expected place, its match radius and an optional `position`, to scale. */
+/** The expected location, its match radius and an optional `position`, to scale. */
 const LocationDiagram = ({
   center,
   radiusM,

@@ -10,7 +10,7 @@ import {getErrorMessage} from '@utils/toasts';
 
 const SKELETON_KEYS = [0, 1, 2, 3];
 
-/** Stands in for an accepted case's media while it loads, or after its request has failed. */
+/** The placeholder for an accepted case's media while it loads, or after its request has failed. */
 const MediaLoadState = ({error, onRetry}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();

@@ -16,7 +16,7 @@ import MediaThumbnail from './MediaThumbnail';
 
 /**
  * A thumbnail with its badges, which opens the viewer on the photos of `sessionId` or of the case.
- * `overflowCount` is the number of photos that this tile stands for at the end of a grid.
+ * `overflowCount` is the number of photos that this tile represents at the end of a grid.
  */
 const PhotoTile = ({photo, sessionId, overflowCount = 0, style}) => {
   const {t} = useTranslation();

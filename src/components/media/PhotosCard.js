@@ -16,7 +16,7 @@ import PhotoGrid from './PhotoGrid';
 const PhotosCard = ({photos, sessionId, importSession, action}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  // The sheet stays open when its first photo makes the parent withdraw `importSession`.
+  // The sheet stays open to report its result when a sync locks the case during an import.
   const [sheetSession, setSheetSession] = useState(null);
   return (
     <SectionCard title={t('media.photos')} action={action}>

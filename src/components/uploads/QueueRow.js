@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -6,6 +7,7 @@ import IconTile from '@components/base/IconTile';
 import IconButton from '@components/buttons/IconButton';
 import TextButton from '@components/buttons/TextButton';
 import MediaThumbnail from '@components/media/MediaThumbnail';
+import {SCREENS} from '@constants/screens';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {describeJob, describeJobFailure} from '@utils/describeJob';
@@ -21,6 +23,7 @@ const QueueRow = ({item, onRetry, onRemove}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {formatSize} = useFormatters();
+  const navigation = useNavigation();
   const {state, file, media, nextAttemptAt} = item;
   const {borrowerName} = item.loanCase;
   const {title, icon} = describeJob(item);
@@ -66,12 +69,23 @@ const QueueRow = ({item, onRetry, onRemove}) => {
           </AppText>
         )}
         {isFailed && item.isRefused && (
-          <TextButton
-            label={t('uploads.remove.action')}
-            aria-label={t('uploads.remove.label', {title})}
-            style={tw`-mt-1.5 self-start`}
-            onPress={() => onRemove(item)}
-          />
+          <View style={tw`mt-2 flex-row flex-wrap gap-x-6 gap-y-7`}>
+            <TextButton
+              label={t('session.openCase')}
+              onPress={() =>
+                navigation.navigate(
+                  SCREENS.caseDetail,
+                  {caseId: item.caseId},
+                  {pop: true},
+                )
+              }
+            />
+            <TextButton
+              label={t('uploads.remove.action')}
+              aria-label={t('uploads.remove.label', {title})}
+              onPress={() => onRemove(item)}
+            />
+          </View>
         )}
       </View>
       {state !== 'uploading' && (

@@ -10,16 +10,7 @@ import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
 import {countJobs, selectSentBytes} from '@redux/selectors/jobs';
 import {sumBy} from '@utils/collections';
-
-const describeIdleQueue = (items, t) => {
-  const {pendingCount, failedCount} = countJobs(items);
-  return [
-    pendingCount > 0 && t('uploads.pendingCount', {count: pendingCount}),
-    failedCount > 0 && t('uploads.state.failed', {count: failedCount}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-};
+import {formatJobCounts} from '@utils/describeJobCounts';
 
 /** Done jobs are not stored, so progress counts from the longest queue since mounting. */
 const QueueSummary = ({items}) => {
@@ -45,7 +36,7 @@ const QueueSummary = ({items}) => {
   );
   const title = activeItem
     ? t('uploads.uploading', {number: doneCount + 1, total: totalCount})
-    : describeIdleQueue(items, t);
+    : formatJobCounts(countJobs(items));
 
   return (
     <Card style={tw`gap-2`}>

@@ -15,7 +15,7 @@ import {selectRecording, selectRunningSession} from '@redux/selectors/visit';
 
 import VisitTimer from './VisitTimer';
 
-/** A full-width strip that returns to the running visit. Renders nothing without one. */
+/** A floating bar that returns to the running visit. Renders nothing without one. */
 const ActiveVisitBar = () => {
   const {t} = useTranslation();
   const {tw} = THEMES.dark;
@@ -35,7 +35,7 @@ const ActiveVisitBar = () => {
     <ThemeProvider scheme="dark">
       <Touchable
         aria-label={`${t('visit.return')}, ${borrowerName}, ${statusLabel}`}
-        style={tw`min-h-14 flex-row items-center gap-2.5 bg-neutralTint px-4 py-2`}
+        style={tw`mx-2 mb-2 min-h-14 flex-row items-center gap-2.5 rounded-card border border-border bg-neutralTint px-4 py-2`}
         onPress={() =>
           navigation.navigate(SCREENS.visit, undefined, {pop: true})
         }>

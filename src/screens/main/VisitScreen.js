@@ -1,9 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import AppText from '@components/base/AppText';
 import Button from '@components/buttons/Button';
+import IconButton from '@components/buttons/IconButton';
 import ReviewerNotes from '@components/caseDetail/ReviewerNotes';
 import Notice from '@components/feedback/Notice';
 import ScreenHeader from '@components/headers/ScreenHeader';
@@ -18,6 +20,7 @@ import EndVisitButton from '@components/visit/EndVisitButton';
 import LocationResult from '@components/visit/LocationResult';
 import RecordingPanel from '@components/visit/RecordingPanel';
 import SectionButtons from '@components/visit/SectionButtons';
+import {SCREENS} from '@constants/screens';
 import {useRunningSession} from '@hooks/visit/useRunningSession';
 import {useFormatters} from '@providers/FormattersProvider';
 import {useTheme} from '@providers/ThemeProvider';
@@ -30,6 +33,7 @@ const RunningVisit = ({session}) => {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {formatTime} = useFormatters();
+  const navigation = useNavigation();
   const {id: sessionId, caseId} = session;
   const loanCase = useSelector(state => selectCase(state, caseId));
   const media = useSelector(state => selectCaseMedia(state, caseId));
@@ -44,8 +48,15 @@ const RunningVisit = ({session}) => {
       header={
         <ScreenHeader
           title={loanCase.borrowerName}
-          subtitle={t('visit.startedAt', {time: formatTime(session.startedAt)})}
-        />
+          subtitle={t('visit.startedAt', {
+            time: formatTime(session.startedAt),
+          })}>
+          <IconButton
+            icon="pencil-outline"
+            label={t('loan.editTitle')}
+            onPress={() => navigation.navigate(SCREENS.editCase, {caseId})}
+          />
+        </ScreenHeader>
       }
       footer={
         <EndVisitButton
