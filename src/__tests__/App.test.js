@@ -1,8 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {startVisit} from '@redux/thunks/visit';
-
 import {buildCase, buildJob, buildPhoto} from '../../test/support/buildRecords';
+import {openTabsDuringVisit} from '../../test/support/caseActions';
 import {CONFIG, respondWith} from '../../test/support/createFakeApi';
 import {renderApp} from '../../test/support/renderApp';
 
@@ -120,14 +119,8 @@ describe('error boundary', () => {
 });
 
 describe('during a visit', () => {
-  const renderDuringVisit = async () => {
-    const app = await renderApp({records: {cases: [buildCase()]}});
-    await act(() => app.store.dispatch(startVisit('case-1')));
-    return app;
-  };
-
   test('a press on the notification opens the visit', async () => {
-    const {controls} = await renderDuringVisit();
+    const {controls} = await openTabsDuringVisit();
 
     act(() => controls.pressNotification());
 
@@ -137,7 +130,7 @@ describe('during a visit', () => {
   });
 
   test('mounting App again returns to the running visit', async () => {
-    const {remount} = await renderDuringVisit();
+    const {remount} = await openTabsDuringVisit();
 
     remount();
 

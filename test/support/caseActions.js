@@ -3,6 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {selectCaseMedia} from '@redux/selectors/evidence';
 
 import {buildAudio, buildCase, buildPhoto, buildSession} from './buildRecords';
+import {respondWith} from './createFakeApi';
 import {renderApp} from './renderApp';
 
 const COMPLETED_TAB_STATUSES = ['completed', 'forwarded', 'accepted'];
@@ -39,10 +40,32 @@ export const openVisit = async options => {
   return app;
 };
 
+/** Starts a visit, and returns to the Assigned tab while it runs. */
+export const openTabsDuringVisit = async options => {
+  const app = await openVisit(options);
+  await app.press('Back');
+  await app.press('Back');
+  return app;
+};
+
 /** Leaves the app for the system settings, applies `changes` there, and returns. */
 export const changeInSettings = async (app, changes) => {
   await app.updateDevice({isAppActive: false, ...changes});
   await app.updateDevice({isAppActive: true});
+};
+
+/** Returning to the foreground fetches the cases and the config. */
+export const triggerSync = app => changeInSettings(app, {});
+
+/** Assigns the default case to another officer on the server, and triggers a sync. */
+export const reassignCase = app => {
+  app.api.routes['GET /cases'] = respondWith({
+    cases: [],
+    removedCaseIds: ['case-1'],
+    nextSince: 'cursor',
+    hasMore: false,
+  });
+  return triggerSync(app);
 };
 
 /** The default case's undeleted media of one `kind`. */

@@ -2,7 +2,6 @@ import 'react-native-gesture-handler/jestSetup';
 import {
   act,
   cleanup,
-  configure,
   render,
   screen,
   userEvent,
@@ -16,6 +15,7 @@ import App from '../../src/App';
 import {getRuntime} from '../../src/getRuntime';
 import {OFFICER} from './buildRecords';
 import {createFakeApi} from './createFakeApi';
+import {fakeTimerHost} from './fakeTimerHost';
 
 /** The local time on the fake device's clock at launch. */
 const LAUNCH_TIME = '2027-01-10T10:42';
@@ -25,8 +25,12 @@ const SAFE_AREA_METRICS = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
-// Rendering the whole app can exceed the 1 s default on a busy machine.
-configure({asyncUtilTimeout: 10_000});
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/mock'),
+);
+
+// Timers advance only inside Testing Library's waits, so every update happens within `act`.
+jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
 
 let runningApps = [];
 
@@ -86,11 +90,9 @@ export const renderApp = async ({
   deviceState = {},
   routes = {},
 } = {}) => {
-  // The app runs on real timers, so lists and animations also update between `act` scopes.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-
   const api = createFakeApi(routes);
   const {services, controls} = createFakeDevice({
+    host: fakeTimerHost,
     sendRequest: api.sendRequest,
     state: {wallClockOffsetMs: Date.parse(LAUNCH_TIME) - Date.now()},
   });
@@ -108,7 +110,12 @@ export const renderApp = async ({
   runningApps.push({runtime, controls});
 
   /** Advances the device's clock, and waits for the work that follows. */
-  const advance = durationMs => act(() => controls.advance(durationMs));
+  const advance = durationMs =>
+    act(async () => {
+      await controls.advance(durationMs);
+      // React Query notifies its observers from a 0 ms timer.
+      await jest.advanceTimersByTimeAsync(0);
+    });
   await advance(0);
   await advance(0);
 

@@ -5,6 +5,11 @@ const SAFE_AREA = {
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
 
+// Metro resolves the package to its source. Jest would load the compiled build as a second copy.
+jest.mock('react-native-reanimated', () =>
+  jest.requireActual('react-native-reanimated/src'),
+);
+
 let stopApp;
 
 afterEach(() => stopApp());

@@ -11,7 +11,9 @@ import {
   buildVisitedCase,
   listJobs,
   openCase,
+  openTabsDuringVisit,
   openVisit,
+  reassignCase,
 } from '../../../../test/support/caseActions';
 import {
   respondWith,
@@ -127,6 +129,24 @@ test.each([
   },
 );
 
+test('completing removes the notice of an interrupted visit', async () => {
+  const notice = {
+    id: 'visitNotice',
+    reason: 'appClosed',
+    caseId: 'case-1',
+    sessionId: 'session-1',
+    audioDurationMs: 240_000,
+    photoCount: 1,
+  };
+  const records = {...buildVisitedCase(), meta: [notice]};
+  const app = await openCase({records});
+
+  await app.press('Complete case');
+  await screen.findByRole('button', {name: 'Forward to committee'});
+
+  expect(screen.queryByText(/was interrupted/)).toBeNull();
+});
+
 test('a completed case can take a new visit', async () => {
   await openVisit({records: buildVisitedCase({status: 'completed'})});
 
@@ -135,9 +155,9 @@ test('a completed case can take a new visit', async () => {
 
 test('a second visit cannot start while one is running', async () => {
   const otherCase = buildCase({id: 'case-2', borrowerName: 'Royal Printers'});
-  const app = await openVisit({records: {cases: [buildCase(), otherCase]}});
-  await app.press('Back');
-  await app.press('Back');
+  const app = await openTabsDuringVisit({
+    records: {cases: [buildCase(), otherCase]},
+  });
   await app.press(/Royal Printers/);
 
   await app.press('Start visit');
@@ -174,15 +194,8 @@ test('shows why an edit was refused', async () => {
 
 test('says when the open case moves to another officer', async () => {
   const app = await openCase({records: {sessions: [buildSession()]}});
-  app.api.routes['GET /cases'] = respondWith({
-    cases: [],
-    removedCaseIds: ['case-1'],
-    nextSince: 'cursor',
-    hasMore: false,
-  });
 
-  await app.updateDevice({isAppActive: false});
-  await app.updateDevice({isAppActive: true});
+  await reassignCase(app);
 
   expect(await screen.findByText('This case has moved')).toBeOnTheScreen();
 });

@@ -2,9 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {buildCase} from '../../../../test/support/buildRecords';
 import {
-  changeInSettings,
   listJobs,
   openCase,
+  triggerSync,
 } from '../../../../test/support/caseActions';
 import {respondWithCases} from '../../../../test/support/createFakeApi';
 
@@ -53,7 +53,7 @@ test('does not revert a field that a sync changed while the form was open', asyn
   app.api.routes['GET /cases'] = respondWithCases([
     buildCase({borrowerName: 'Kaveri Silks', version: 2}),
   ]);
-  await changeInSettings(app, {});
+  await triggerSync(app);
   await screen.findByText('Kaveri Silks');
 
   await app.fill('Tenure', '60');

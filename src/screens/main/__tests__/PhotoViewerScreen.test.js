@@ -14,20 +14,6 @@ const MORTGAGE_PHOTO = buildPhoto({
   source: 'gallery',
 });
 
-// react-native-zoom-toolkit passes dependency arrays to Reanimated's hooks, which is harmless.
-const LIBRARY_WARNING = 'Dependencies should only be used on the web';
-
-beforeAll(() => {
-  const {warn} = console;
-  jest.spyOn(console, 'warn').mockImplementation(message => {
-    if (!message.includes(LIBRARY_WARNING)) {
-      warn(message);
-    }
-  });
-});
-
-afterAll(() => jest.restoreAllMocks());
-
 const openViewer = async ({
   media = [buildPhoto(), MORTGAGE_PHOTO],
   status = 'in_progress',

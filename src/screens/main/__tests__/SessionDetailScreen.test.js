@@ -80,12 +80,12 @@ describe('playback', () => {
     return app;
   };
 
-  /** Advances the clock in steps, so that each chunk can load, until `assert` passes. */
-  const playUntil = (app, assert) =>
-    waitFor(async () => {
-      await app.advance(2000);
-      assert();
-    });
+  /** Advances the clock in steps, so that each chunk can load. */
+  const advanceSeconds = async (app, secondCount) => {
+    for (let index = 0; index < secondCount; index += 1) {
+      await app.advance(1000);
+    }
+  };
 
   const pressSeekBar = fraction => {
     const touch = {
@@ -100,18 +100,22 @@ describe('playback', () => {
     const app = await openRecording();
 
     await app.press('Play recording');
+    await advanceSeconds(app, 28);
 
-    await playUntil(app, () =>
-      expect(getSeekBar()).toHaveAccessibilityValue({
-        text: /^0:2[2-9] of 0:40/,
-      }),
-    );
+    expect(getSeekBar()).toHaveAccessibilityValue({text: /^0:2[2-9] of 0:40/});
   });
 
-  test('seeking loads the chunk that holds the position', async () => {
+  test('a press on the seek bar sets the position', async () => {
+    await openRecording();
+
+    pressSeekBar(0.75);
+
+    expect(getSeekBar()).toHaveAccessibilityValue({text: '0:30 of 0:40'});
+  });
+
+  test('seeking loads the chunk that contains the position', async () => {
     const app = await openRecording();
     pressSeekBar(0.75);
-    expect(getSeekBar()).toHaveAccessibilityValue({text: '0:30 of 0:40'});
 
     await app.press('Play recording');
 
@@ -126,10 +130,9 @@ describe('playback', () => {
     pressSeekBar(0.95);
 
     await app.press('Play recording');
+    await advanceSeconds(app, 5);
 
-    await playUntil(app, () =>
-      expect(getSeekBar()).toHaveAccessibilityValue({text: '0:00 of 0:40'}),
-    );
+    expect(getSeekBar()).toHaveAccessibilityValue({text: '0:00 of 0:40'});
     expect(
       screen.getByRole('button', {name: 'Play recording'}),
     ).toBeOnTheScreen();

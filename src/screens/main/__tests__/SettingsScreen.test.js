@@ -1,12 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
-
-import {startVisit} from '@redux/thunks/visit';
+import {screen} from '@testing-library/react-native';
 
 import {
   buildCase,
   buildJob,
   buildPhoto,
 } from '../../../../test/support/buildRecords';
+import {openTabsDuringVisit} from '../../../../test/support/caseActions';
 import {renderApp} from '../../../../test/support/renderApp';
 
 const openSettings = async options => {
@@ -78,10 +77,8 @@ describe('sign out', () => {
   });
 
   test('is refused during a visit', async () => {
-    const {press, store} = await openSettings({
-      records: {cases: [buildCase()]},
-    });
-    await act(() => store.dispatch(startVisit('case-1')));
+    const {press} = await openTabsDuringVisit();
+    await press('Settings');
 
     await press('Sign out');
 

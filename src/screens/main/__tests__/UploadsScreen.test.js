@@ -146,3 +146,11 @@ test('the summary counts failed items apart from pending ones', async () => {
 
   expect(screen.getByText('1 upload pending · 2 failed')).toBeOnTheScreen();
 });
+
+test('a refused item opens its case, where the cause can be corrected', async () => {
+  const {press} = await openUploads([REFUSED]);
+
+  await press('Open case');
+
+  expect(await screen.findByText('Borrower and loan')).toBeOnTheScreen();
+});

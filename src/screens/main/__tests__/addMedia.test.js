@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildAudio,
@@ -10,6 +10,7 @@ import {
   listMedia,
   openCase,
   pressWhenEnabled,
+  reassignCase,
 } from '../../../../test/support/caseActions';
 
 const TEXT_BYTES = [104, 101, 108, 108, 111];
@@ -82,6 +83,33 @@ describe('gallery import', () => {
         name: 'Choose photos',
         disabled: false,
       }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is offered on a case that already has photos', async () => {
+    await openCase({records: buildVisitedCase()});
+
+    expect(
+      screen.getByRole('button', {name: 'Add from gallery'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('reports a photo that was picked after the case moved to another officer', async () => {
+    const app = await openCaseWithoutPhotos();
+    const {pickers} = app.services;
+    app.controls.setNextImages([{}]);
+    const sourceUris = await pickers.pickImages();
+    let resolvePick;
+    pickers.pickImages = () => new Promise(resolve => (resolvePick = resolve));
+    await app.press('Add from gallery');
+    await app.press('Choose photos');
+    await reassignCase(app);
+    await screen.findByText('This case has moved');
+
+    resolvePick(sourceUris);
+
+    expect(
+      await screen.findByText('This case has moved to another officer.'),
     ).toBeOnTheScreen();
   });
 
@@ -168,6 +196,19 @@ describe('attaching a document', () => {
     await pressWhenEnabled(app, 'Cancel');
 
     await waitFor(() => expect(app.controls.listTemporaryFiles()).toEqual([]));
+  });
+
+  test("Android's back button asks before it discards a typed title", async () => {
+    const app = await chooseFile();
+    await app.user.paste(
+      await screen.findByLabelText('Title'),
+      'Trade licence',
+    );
+
+    fireEvent(screen.getByLabelText('Title'), 'requestClose');
+    await app.press('Keep editing');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Trade licence');
   });
 
   test('the typed title survives a failed save', async () => {
