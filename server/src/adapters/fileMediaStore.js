@@ -64,6 +64,14 @@ export const createFileMediaStore = rootDirectory => {
   const partialDirectory = path.join(rootDirectory, 'partial');
   mkdirSync(partialDirectory, DIRECTORY_OPTIONS);
 
+  /** The partial files that this instance's requests are writing or committing. */
+  const pathsInUse = new Set();
+
+  const runWithPathInUse = (filePath, operation) => {
+    pathsInUse.add(filePath);
+    return operation().finally(() => pathsInUse.delete(filePath));
+  };
+
   const getPartialPrefix = key => `${path.basename(key)}.`;
 
   /** Returns the partial files whose names start with `namePrefix`, longest first. */
@@ -102,13 +110,19 @@ export const createFileMediaStore = rootDirectory => {
       const namePrefix = getPartialPrefix(key);
       const earlierPartials = await listPartials(namePrefix);
       // The longest one stays, since this attempt can be aborted before it gets as far.
-      await removeFiles(earlierPartials.slice(1));
+      await removeFiles(
+        earlierPartials
+          .slice(1)
+          .filter(({filePath}) => !pathsInUse.has(filePath)),
+      );
 
       const filePath = path.join(partialDirectory, namePrefix + randomUUID());
-      await pipeline(chunks, createWriteStream(filePath, WRITE_OPTIONS));
+      await runWithPathInUse(filePath, () =>
+        pipeline(chunks, createWriteStream(filePath, WRITE_OPTIONS)),
+      );
       return {
         commit: async () => {
-          await commitPartial(filePath, key);
+          await runWithPathInUse(filePath, () => commitPartial(filePath, key));
           await removeFiles(earlierPartials);
         },
         discard: () => removeFiles([{filePath}, ...earlierPartials]),
