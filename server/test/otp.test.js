@@ -219,11 +219,9 @@ describe('verifying a code', () => {
     ['4 minutes 30 seconds', 200],
     ['5 minutes', 400],
   ])('after %s responds with %i', async (age, expectedStatus) => {
-    await server
-      .database('otpCodes')
-      .update({
-        expiresAt: server.database.raw('expires_at - ?::interval', [age]),
-      });
+    await server.database('otpCodes').update({
+      expiresAt: server.database.raw('expires_at - ?::interval', [age]),
+    });
 
     expect((await sendVerify(code)).status).toBe(expectedStatus);
   });

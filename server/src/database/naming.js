@@ -31,3 +31,14 @@ export const convertRowKeys = result => {
   }
   return row;
 };
+
+/** Returns camelCase `columns` as the column list of a SQL statement. */
+export const toColumnList = columns => columns.map(toSnakeCase).join(', ');
+
+/** Returns `row` as the argument of PostgreSQL's `jsonb_populate_record`. */
+export const toJsonRow = row =>
+  JSON.stringify(
+    Object.fromEntries(
+      Object.entries(row).map(([key, value]) => [toSnakeCase(key), value]),
+    ),
+  );

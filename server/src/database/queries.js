@@ -13,14 +13,13 @@ const CONFLICTS_BY_CONSTRAINT = {
   users_phone_unique: errors.phoneTaken,
 };
 
-/** Runs `work(transaction)`, and rethrows a unique violation as its 409 error. */
-export const runTransaction = async (database, work) => {
-  try {
-    return await database.transaction(work);
-  } catch (error) {
-    throw CONFLICTS_BY_CONSTRAINT[error.constraint]?.() ?? error;
-  }
+/** Rethrows a unique violation as its 409 error, and any other error unchanged. */
+export const rethrowConflict = error => {
+  throw CONFLICTS_BY_CONSTRAINT[error.constraint]?.() ?? error;
 };
+
+export const runTransaction = (database, work) =>
+  database.transaction(work).catch(rethrowConflict);
 
 /** Runs `work(transaction)`, whose queries all see one snapshot. */
 export const readSnapshot = (database, work) =>
@@ -30,14 +29,15 @@ export const readSnapshot = (database, work) =>
   });
 
 /**
- * Runs the Knex `query` as a prepared statement, and resolves its rows. Each connection keeps
- * the plan of every distinct SQL text, so `query` must have few shapes and name its columns.
+ * Returns `(database, bindings) => rows` for `sql` with `:named` bindings. It is for the
+ * statements that run for each uploaded file: they are built once and planned once a connection.
  */
-export const runPrepared = async (database, query) => {
-  const {sql, bindings} = query.toSQL();
+export const prepareStatement = sql => {
   const name = hash('sha256', sql, 'base64url');
-  const {rows} = await database.raw(sql, bindings).options({name});
-  return convertRowKeys(rows);
+  return async (database, bindings) => {
+    const {rows} = await database.raw(sql, bindings).options({name});
+    return convertRowKeys(rows);
+  };
 };
 
 /** Returns `id`, or null, which matches no row, when PostgreSQL would reject it as a uuid. */

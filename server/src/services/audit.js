@@ -8,7 +8,7 @@ export const createAuditRow = (
   actorId: actor.id,
   actorName: actor.name,
   action,
-  details: JSON.stringify(details),
+  details,
 });
 
 export const writeAuditEntry = (transaction, actor, entry) =>

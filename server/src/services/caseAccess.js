@@ -1,8 +1,8 @@
-import {runPrepared, toUuidOrNull} from '../database/queries.js';
+import {toUuidOrNull} from '../database/queries.js';
 import {errors} from '../errors.js';
 
-export const CASE_COLUMNS = [
-  'id',
+/** The case's fields that a change can set. */
+export const CASE_VALUE_FIELDS = [
   'dealNumber',
   'officerId',
   'status',
@@ -17,9 +17,14 @@ export const CASE_COLUMNS = [
   'tenureMonths',
   'emi',
   'forwardedAt',
+];
+
+export const CASE_COLUMNS = [
+  'id',
+  ...CASE_VALUE_FIELDS,
   'updatedAt',
   'version',
-].map(column => `cases.${column}`);
+].map(field => `cases.${field}`);
 
 /** Returns the condition for the cases that `actor` reads: an officer's own, or the organization's. */
 export const getReadScope = actor =>
@@ -27,11 +32,10 @@ export const getReadScope = actor =>
     ? {'cases.officerId': actor.id}
     : {'cases.orgId': actor.orgId};
 
-const fetchCase = async (database, query, caseId) => {
-  const [loanCase] = await runPrepared(
-    database,
-    query.where({'cases.id': toUuidOrNull(caseId)}).select(CASE_COLUMNS),
-  );
+const fetchCase = async (query, caseId) => {
+  const loanCase = await query
+    .where({'cases.id': toUuidOrNull(caseId)})
+    .first(CASE_COLUMNS);
   if (!loanCase) {
     throw errors.notFound('Case');
   }
@@ -39,17 +43,16 @@ const fetchCase = async (database, query, caseId) => {
 };
 
 export const getReadableCase = (database, actor, caseId) =>
-  fetchCase(database, database('cases').where(getReadScope(actor)), caseId);
+  fetchCase(database('cases').where(getReadScope(actor)), caseId);
 
 /*
- * Every change to a case, its sessions or its media starts with one of these locks.
- * That makes each status rule a plain check, also across instances.
+ * A change to a case or its evidence starts with one of these locks, which makes each status
+ * rule a plain check, also across instances. Uploads compare versions: see caseChanges.js.
  */
 
 /** Locks a case of the staff member's or API key's organization. */
 export const lockCaseForStaff = (transaction, actor, caseId) =>
   fetchCase(
-    transaction,
     transaction('cases').where({orgId: actor.orgId}).forNoKeyUpdate(),
     caseId,
   );
@@ -57,7 +60,6 @@ export const lockCaseForStaff = (transaction, actor, caseId) =>
 /** Locks a case that is, or once was, assigned to `officer`. */
 export const lockCaseForOfficer = (transaction, officer, caseId) =>
   fetchCase(
-    transaction,
     transaction('cases')
       .join('caseAssignments', 'caseAssignments.caseId', 'cases.id')
       .where({'caseAssignments.officerId': officer.id})

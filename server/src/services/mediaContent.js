@@ -3,16 +3,19 @@ import sharp from 'sharp';
 import {toUuidOrNull} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {getReadScope} from './caseAccess.js';
-import {getThumbnailKey, selectFile} from './mediaFiles.js';
+import {getThumbnailKey} from './mediaFiles.js';
 
 const THUMBNAIL_EDGE_PX = 480;
 
 /** Returns a completely stored, undeleted file of a case that `actor` reads. */
 export const getStoredFile = async ({database}, actor, mediaId, chunkIndex) => {
-  const file = await selectFile(database, toUuidOrNull(mediaId), chunkIndex)
+  const file = await database('mediaFiles')
+    .join('media', 'media.id', 'mediaFiles.mediaId')
     .join('cases', 'cases.id', 'media.caseId')
-    .where({...getReadScope(actor), deleted: false})
-    .whereNotNull('remoteKey');
+    .where({mediaId: toUuidOrNull(mediaId), chunkIndex, deleted: false})
+    .where(getReadScope(actor))
+    .whereNotNull('remoteKey')
+    .first('mediaFiles.*', 'kind');
   if (!file) {
     throw errors.notFound('Media file');
   }

@@ -9,27 +9,6 @@ export const getFileKey = ({mediaId, chunkIndex, mime}) =>
 export const getThumbnailKey = mediaId =>
   `${getKeyPrefix(mediaId)}-thumbnail.jpg`;
 
-/** Selects a media record's files, each with the record's owner, `kind` and `deleted`. */
-export const selectFiles = (database, mediaId) =>
-  database('mediaFiles')
-    .join('media', 'media.id', 'mediaFiles.mediaId')
-    .where({mediaId})
-    .select(
-      'mediaId',
-      'chunkIndex',
-      'sizeBytes',
-      'sha256',
-      'mime',
-      'remoteKey',
-      'caseId',
-      'media.officerId',
-      'kind',
-      'deleted',
-    );
-
-export const selectFile = (database, mediaId, chunkIndex) =>
-  selectFiles(database, mediaId).where({chunkIndex}).first();
-
 /** Returns `{remoteKey, receivedBytes}` for `file`. */
 export const getUploadProgress = async (mediaStore, file) => {
   if (file.remoteKey) {

@@ -5,11 +5,38 @@ import {
   MIME_TYPES_BY_KIND,
 } from '@doorstep/domain/media.js';
 import {pickDefined} from '../collections.js';
-import {runPrepared, runTransaction} from '../database/queries.js';
+import {toJsonRow} from '../database/naming.js';
+import {prepareStatement, rethrowConflict} from '../database/queries.js';
 import {errors} from '../errors.js';
-import {lockCaseForOfficer} from './caseAccess.js';
-import {recordCaseChange} from './caseChanges.js';
-import {getUploadProgress, selectFiles} from './mediaFiles.js';
+import {buildInsertSql, prepareCaseChange} from './caseChanges.js';
+import {getUploadProgress} from './mediaFiles.js';
+
+/** A case that is, or once was, the officer's, with the media and the file where they exist. */
+const selectRegistrationState = prepareStatement(`
+  select cases.id, cases.officer_id, status, version,
+    exists (select from sessions where id = :sessionId and case_id = cases.id) as has_session,
+    media.case_id as media_case_id, media.officer_id as media_officer_id, kind, deleted,
+    media_id, chunk_index, size_bytes, sha256, mime, remote_key
+  from cases
+  join case_assignments on case_assignments.case_id = cases.id
+  left join media on media.id = :mediaId
+  left join media_files on media_id = media.id and chunk_index = :chunkIndex
+  where cases.id = :caseId and case_assignments.officer_id = :officerId`);
+
+const INSERT_FILE_SQL = buildInsertSql('media_files', [
+  'mediaId',
+  'chunkIndex',
+  'sizeBytes',
+  'sha256',
+  'mime',
+  'durationMs',
+]);
+
+const recordNewFile = prepareCaseChange([INSERT_FILE_SQL]);
+const recordNewMedia = prepareCaseChange([
+  buildInsertSql('media', [...MEDIA_FIELDS, 'officerId']),
+  INSERT_FILE_SQL,
+]);
 
 const parseFile = ({
   id,
@@ -48,67 +75,64 @@ const assertMediaAllowed = ({status}) => {
   }
 };
 
-const assertSessionInCase = async (transaction, {sessionId, caseId}) => {
-  if (
-    sessionId &&
-    !(await transaction('sessions').where({id: sessionId, caseId}).first('id'))
-  ) {
-    throw errors.notFound('Session');
+const getRegistrationState = async (database, officer, input, file) => {
+  const [state] = await selectRegistrationState(database, {
+    officerId: officer.id,
+    caseId: input.caseId,
+    sessionId: input.sessionId ?? null,
+    mediaId: file.mediaId,
+    chunkIndex: file.chunkIndex,
+  });
+  if (!state) {
+    throw errors.notFound('Case');
   }
+  if (state.mediaCaseId) {
+    assertSameValues(state, {
+      mediaCaseId: state.id,
+      mediaOfficerId: officer.id,
+      kind: input.kind,
+    });
+  }
+  if (state.deleted) {
+    throw errors.mediaDeleted();
+  }
+  return state;
 };
 
 /** Inserts `file`, with its media record when that is new. For a repeat, returns the stored row. */
-const insertFileOnce = async (transaction, officer, input, file) => {
-  const loanCase = await lockCaseForOfficer(transaction, officer, input.caseId);
-  const storedRows = await runPrepared(
-    transaction,
-    selectFiles(transaction, input.id),
-  );
-  const [storedMedia] = storedRows;
-  const storedFile = storedRows.find(row => row.chunkIndex === file.chunkIndex);
-
-  if (storedMedia) {
-    assertSameValues(storedMedia, {
-      caseId: loanCase.id,
-      officerId: officer.id,
-      kind: input.kind,
-    });
-    if (storedMedia.deleted) {
-      throw errors.mediaDeleted();
-    }
+const insertFileOnce = async (database, officer, input, file) => {
+  const state = await getRegistrationState(database, officer, input, file);
+  if (state.sha256) {
+    assertSameValues(state, pickDefined(file, ['sha256', 'sizeBytes', 'mime']));
+    return state;
   }
-  if (storedFile) {
-    assertSameValues(
-      storedFile,
-      pickDefined(file, ['sha256', 'sizeBytes', 'mime']),
-    );
-    return storedFile;
+  if (input.sessionId && !state.hasSession) {
+    throw errors.notFound('Session');
   }
+  assertMediaAllowed(state);
 
-  await assertSessionInCase(transaction, input);
-  assertMediaAllowed(loanCase);
-  const media = {...pickDefined(input, MEDIA_FIELDS), officerId: officer.id};
-  await recordCaseChange(transaction, officer, loanCase, {
+  const media = {
+    isLocationMocked: false,
+    ...pickDefined(input, MEDIA_FIELDS),
+    officerId: officer.id,
+  };
+  const recordChange = state.mediaCaseId ? recordNewFile : recordNewMedia;
+  const changedCase = await recordChange(database, officer, state, {
     action: 'media.registered',
     details: {
       mediaId: file.mediaId,
       chunkIndex: file.chunkIndex,
       kind: input.kind,
     },
-    writes: [
-      ...(storedMedia ? [] : [transaction('media').insert(media)]),
-      transaction('mediaFiles').insert(file),
-    ],
-  });
-  return null;
+    bindings: {media: toJsonRow(media), media_files: toJsonRow(file)},
+  }).catch(rethrowConflict);
+  return changedCase ? null : insertFileOnce(database, officer, input, file);
 };
 
 /** Registers one file of a media record. A repeat returns the upload's progress. */
 export const registerMedia = async ({database, mediaStore}, officer, input) => {
   const file = parseFile(input);
-  const storedFile = await runTransaction(database, transaction =>
-    insertFileOnce(transaction, officer, input, file),
-  );
+  const storedFile = await insertFileOnce(database, officer, input, file);
   const progress = storedFile
     ? await getUploadProgress(mediaStore, storedFile)
     : {remoteKey: null, receivedBytes: 0};

@@ -1,22 +1,39 @@
 import {MAX_FILE_BYTES} from '@doorstep/domain/media.js';
-import {runPrepared} from '../database/queries.js';
+import {prepareStatement} from '../database/queries.js';
 import {errors} from '../errors.js';
-import {lockCaseForOfficer} from './caseAccess.js';
-import {recordCaseChange} from './caseChanges.js';
+import {prepareCaseChange} from './caseChanges.js';
 import {createFileVerifier} from './fileVerifier.js';
-import {getFileKey, getUploadProgress, selectFile} from './mediaFiles.js';
+import {getFileKey, getUploadProgress} from './mediaFiles.js';
 
-const getOwnFile = async (database, officer, {mediaId, chunkIndex}) => {
-  const [file] = await runPrepared(
-    database,
-    selectFile(database, mediaId, chunkIndex).where({
-      officerId: officer.id,
-    }),
-  );
+const selectOwnFile = prepareStatement(`
+  select media_id, chunk_index, size_bytes, sha256, mime, remote_key, deleted,
+    case_id, cases.officer_id as assignee_id, cases.version as case_version
+  from media_files
+  join media on media.id = media_files.media_id
+  join cases on cases.id = media.case_id
+  where media_id = :mediaId and chunk_index = :chunkIndex and media.officer_id = :officerId`);
+
+const recordStoredFile = prepareCaseChange([
+  `update media_files set remote_key = :remoteKey
+  where media_id = :mediaId and chunk_index = :chunkIndex and exists (select from changed)`,
+]);
+
+/** Returns the file's current row. If its media was deleted, removes what an upload wrote since. */
+const getOwnFile = async (
+  {database, mediaStore},
+  officer,
+  {mediaId, chunkIndex},
+) => {
+  const [file] = await selectOwnFile(database, {
+    mediaId,
+    chunkIndex,
+    officerId: officer.id,
+  });
   if (!file) {
     throw errors.notFound('Media file');
   }
   if (file.deleted) {
+    await mediaStore.remove(getFileKey(file));
     throw errors.mediaDeleted();
   }
   return file;
@@ -81,38 +98,27 @@ const receiveFile = async (mediaStore, file, upload) => {
   return true;
 };
 
-/** Sets the file's `remoteKey`, unless it was stored or deleted meanwhile. Returns whether it did. */
-const markFileStored = (database, officer, file) =>
-  database.transaction(async transaction => {
-    const {mediaId, chunkIndex, sizeBytes, sha256} = file;
-    const loanCase = await lockCaseForOfficer(
-      transaction,
-      officer,
-      file.caseId,
-    );
-    const update = transaction('mediaFiles')
-      .where({mediaId, chunkIndex, remoteKey: null})
-      .whereExists(transaction('media').where({id: mediaId, deleted: false}))
-      .update({remoteKey: getFileKey(file)}, ['mediaId']);
-    const updatedRows = await runPrepared(transaction, update);
-    if (updatedRows.length === 0) {
-      return false;
-    }
-    await recordCaseChange(transaction, officer, loanCase, {
+/** Sets the file's `remoteKey`, unless it was stored or deleted meanwhile. Returns its row. */
+const markFileStored = async (context, officer, file) => {
+  const {mediaId, chunkIndex, sizeBytes, sha256} = file;
+  const remoteKey = getFileKey(file);
+  const changedCase = await recordStoredFile(
+    context.database,
+    officer,
+    {id: file.caseId, officerId: file.assigneeId, version: file.caseVersion},
+    {
       action: 'media.uploaded',
       details: {mediaId, chunkIndex, sizeBytes, sha256},
-    });
-    return true;
-  });
-
-/** Returns the file's current row. If its media was deleted during the upload, removes what was written. */
-const reloadFile = async ({database, mediaStore}, {mediaId, chunkIndex}) => {
-  const file = await selectFile(database, mediaId, chunkIndex);
-  if (file.deleted) {
-    await mediaStore.remove(getFileKey(file));
-    throw errors.mediaDeleted();
+      bindings: {mediaId, chunkIndex, remoteKey},
+    },
+  );
+  if (changedCase) {
+    return {...file, remoteKey};
   }
-  return file;
+  const currentFile = await getOwnFile(context, officer, file);
+  return currentFile.remoteKey
+    ? currentFile
+    : markFileStored(context, officer, currentFile);
 };
 
 /**
@@ -127,8 +133,8 @@ const reloadFile = async ({database, mediaStore}, {mediaId, chunkIndex}) => {
  * @param {() => boolean} upload.wasAborted Whether `chunks` ended because the connection closed.
  */
 export const uploadFile = async (context, officer, upload) => {
-  const {database, mediaStore} = context;
-  const file = await getOwnFile(database, officer, upload);
+  const {mediaStore} = context;
+  const file = await getOwnFile(context, officer, upload);
   if (file.remoteKey) {
     return getUploadProgress(mediaStore, file);
   }
@@ -136,12 +142,12 @@ export const uploadFile = async (context, officer, upload) => {
   const isCommitted = await receiveFile(mediaStore, file, upload).catch(
     async error => {
       // A deletion removes the partial file under a running upload.
-      await reloadFile(context, file);
+      await getOwnFile(context, officer, file);
       throw error;
     },
   );
-  if (isCommitted && (await markFileStored(database, officer, file))) {
-    return {remoteKey: getFileKey(file), receivedBytes: file.sizeBytes};
-  }
-  return getUploadProgress(mediaStore, await reloadFile(context, file));
+  const currentFile = isCommitted
+    ? await markFileStored(context, officer, file)
+    : await getOwnFile(context, officer, file);
+  return getUploadProgress(mediaStore, currentFile);
 };

@@ -124,7 +124,8 @@ export const forwardCase = (
       assertEvidenceComplete(evidence);
       return recordCaseChange(transaction, officer, loanCase, {
         action: 'case.forwarded',
-        values: {status, forwardedAt: transaction.fn.now()},
+        // PostgreSQL reads 'now' as the time of the transaction.
+        values: {status, forwardedAt: 'now'},
       });
     },
   );

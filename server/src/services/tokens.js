@@ -1,4 +1,4 @@
-import {addSecondsToNow, runPrepared} from '../database/queries.js';
+import {addSecondsToNow, prepareStatement} from '../database/queries.js';
 import {errors} from '../errors.js';
 import {createUserActor} from './actors.js';
 import {writeAuditEntry} from './audit.js';
@@ -33,20 +33,23 @@ export const issueOfficerTokens = async (transaction, limits, signIn) => ({
 });
 
 /** Selects an unexpired token of an active user, with that user. */
-const selectValidToken = (database, token) =>
-  database('tokens')
-    .join('signIns', 'signIns.id', 'tokens.signInId')
-    .join('users', 'users.id', 'signIns.userId')
-    .where({tokenHash: hashToken(token), active: true})
-    .where('expiresAt', '>', database.fn.now())
-    .first('users.id', 'orgId', 'name', 'role', 'signInId', 'generation');
+const VALID_TOKEN_SQL = `
+  select users.id, org_id, name, role, sign_in_id, kind, generation
+  from tokens
+  join sign_ins on sign_ins.id = tokens.sign_in_id
+  join users on users.id = sign_ins.user_id
+  where token_hash = :tokenHash and active and expires_at > now()`;
+
+const selectValidToken = prepareStatement(VALID_TOKEN_SQL);
+const lockValidToken = prepareStatement(
+  `${VALID_TOKEN_SQL} for update of sign_ins`,
+);
 
 const authenticateUser = async (database, token, kind) => {
-  const [user] = await runPrepared(
-    database,
-    selectValidToken(database, token).where({kind}),
-  );
-  return user ? createUserActor(user) : null;
+  const [user] = await selectValidToken(database, {
+    tokenHash: hashToken(token),
+  });
+  return user?.kind === kind ? createUserActor(user) : null;
 };
 
 /** Returns the actor for an access token, or null. */
@@ -63,17 +66,16 @@ export const authenticateStaff = ({database}, token) =>
  */
 export const refreshTokens = ({database, limits}, refreshToken) =>
   database.transaction(async transaction => {
-    const current = await selectValidToken(transaction, refreshToken)
-      .where({kind: 'refresh'})
-      .forUpdate('signIns');
-    if (!current) {
+    const tokenHash = hashToken(refreshToken);
+    const [current] = await lockValidToken(transaction, {tokenHash});
+    if (current?.kind !== 'refresh') {
       throw errors.unauthorized();
     }
     const {signInId, generation} = current;
     await transaction('tokens')
       .where({signInId, kind: 'refresh'})
       .where('generation', '<=', generation)
-      .whereNot({tokenHash: hashToken(refreshToken)})
+      .whereNot({tokenHash})
       .delete();
     return issueOfficerTokens(transaction, limits, {
       signInId,
@@ -84,9 +86,9 @@ export const refreshTokens = ({database, limits}, refreshToken) =>
 /** Revokes every token of the sign-in that `token` belongs to. */
 export const signOut = ({database}, token) =>
   database.transaction(async transaction => {
-    const user = await selectValidToken(transaction, token).forUpdate(
-      'signIns',
-    );
+    const [user] = await lockValidToken(transaction, {
+      tokenHash: hashToken(token),
+    });
     if (user) {
       await transaction('signIns').where({id: user.signInId}).delete();
       await writeAuditEntry(transaction, createUserActor(user), {
