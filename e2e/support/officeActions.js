@@ -26,4 +26,6 @@ export const openQueuedCase = async (page, borrowerName) => {
   await followLink(page, /^Review queue/);
   await followLink(page, borrowerName);
   await expect(page.getByRole('heading', {name: borrowerName})).toBeVisible();
+  // The heading renders before the module scripts have added their event listeners.
+  await page.waitForLoadState('domcontentloaded');
 };
