@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
 import {useLender} from './support/accounts.js';
-import {createCaseInStatus, createStartedCase} from './support/cases.js';
+import {
+  createCaseInStatus,
+  createStartedCase,
+  forwardCase,
+} from './support/cases.js';
 import {raceOnCase} from './support/locks.js';
 import {
   buildAudio,
@@ -76,6 +80,37 @@ test('two concurrent copies of a registration leave one record', async () => {
 
   expect(responses.map(({status}) => status)).toEqual([200, 200]);
   expect(await listMedia()).toHaveLength(1);
+});
+
+test('two photos that read the same case version are both registered', async () => {
+  await raceOnCase(server, loanCase, [
+    registerMedia(buildPhoto(loanCase)),
+    registerMedia(buildPhoto(loanCase)),
+  ]);
+
+  expect(await listMedia()).toHaveLength(2);
+});
+
+test('a photo is refused when a forward commits after its read', async () => {
+  const completedCase = await createCaseInStatus(lender, 'completed');
+
+  const [, registration] = await raceOnCase(server, completedCase, [
+    forwardCase(officer, completedCase),
+    registerMedia(buildPhoto(completedCase)),
+  ]);
+
+  expect(registration.body.code).toBe('case_closed');
+});
+
+test('a photo that commits just before a forward blocks it', async () => {
+  const completedCase = await createCaseInStatus(lender, 'completed');
+
+  const [, forwarding] = await raceOnCase(server, completedCase, [
+    registerMedia(buildPhoto(completedCase)),
+    forwardCase(officer, completedCase),
+  ]);
+
+  expect(forwarding.body.code).toBe('uploads_pending');
 });
 
 test('audio chunks that arrive out of order form one record', async () => {
