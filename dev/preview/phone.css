@@ -15,9 +15,10 @@ body,
   scrollbar-width: none;
 }
 
-/* A phone draws no focus ring around a text field. */
+/* A phone draws no focus ring around a text field or a sheet's backdrop. */
 input,
-textarea {
+textarea,
+[data-testid='TouchableOpacity'] {
   outline: none;
 }
 
