@@ -25,7 +25,7 @@ import {
 import {getCaseStatus} from './support/serverData.js';
 
 const MINUTE_MS = 60_000;
-const OFFICER = {name: 'Deepa Menon', phone: '+91 91234 56789'};
+const OFFICER = {name: 'New Officer', phone: '+91 91234 56789'};
 const BORROWER_NAME = 'Kaveri Textiles';
 const REWORK_NOTES = 'Please photograph the house as well.';
 
@@ -90,7 +90,7 @@ test('a case goes from import through rework to acceptance', async ({
     await pressButton(office, 'Add officer');
 
     await expect(
-      office.getByText('Deepa Menon can now sign in.'),
+      office.getByText('New Officer can now sign in.'),
     ).toBeVisible();
   });
 

@@ -52,11 +52,11 @@ const OFFICER_ROWS = [
 // prettier-ignore
 const BACK_OFFICE_ROWS = [
   ['GET /back-office/officers', 'assigned', client => client.get('/back-office/officers'), 200, 200, 200],
-  ['POST /back-office/officers', 'assigned', client => client.post('/back-office/officers', {name: 'Dev Shah', phone: generatePhone()}), 201, 201, 403],
-  ['PATCH /back-office/officers/{id}', 'assigned', (client, {officerId}) => client.patch(`/back-office/officers/${officerId}`, {name: 'Asha Menon'}), 200, 404, 403],
+  ['POST /back-office/officers', 'assigned', client => client.post('/back-office/officers', {name: 'Second User', phone: generatePhone()}), 201, 201, 403],
+  ['PATCH /back-office/officers/{id}', 'assigned', (client, {officerId}) => client.patch(`/back-office/officers/${officerId}`, {name: 'Renamed Officer'}), 200, 404, 403],
   ['GET /back-office/staff', 'assigned', client => client.get('/back-office/staff'), 200, 200, 403],
-  ['POST /back-office/staff', 'assigned', client => client.post('/back-office/staff', {name: 'Dev Shah', phone: generatePhone(), role: 'reviewer'}), 201, 201, 403],
-  ['PATCH /back-office/staff/{id}', 'assigned', (client, _case, {firstAdministrator}) => client.patch(`/back-office/staff/${firstAdministrator.id}`, {name: 'Meera Nair'}), 200, 404, 403],
+  ['POST /back-office/staff', 'assigned', client => client.post('/back-office/staff', {name: 'Second User', phone: generatePhone(), role: 'reviewer'}), 201, 201, 403],
+  ['PATCH /back-office/staff/{id}', 'assigned', (client, _case, {firstAdministrator}) => client.patch(`/back-office/staff/${firstAdministrator.id}`, {name: 'Renamed Administrator'}), 200, 404, 403],
   ['GET /back-office/cases', 'assigned', (client, {officerId}) => client.get(`/back-office/cases?officerId=${officerId}`), 200, 200, 200],
   ['POST /back-office/cases', 'assigned', (client, _case, {officer}) => client.post('/back-office/cases', buildCase(officer)), 201, 400, 403],
   ['PATCH /back-office/cases/{id}', 'assigned', (client, {id}) => client.patch(`/back-office/cases/${id}`, {expectedLat: 13}), 200, 404, 403],

@@ -30,16 +30,16 @@ test("a case's history names each change and its actor", async () => {
     history.map(({action, actorName}) => `${action} by ${actorName}`),
   ).toEqual([
     'case.created by Loan system (administrator)',
-    'session.started by Asha Rao',
-    'media.registered by Asha Rao',
-    'media.uploaded by Asha Rao',
-    'media.registered by Asha Rao',
-    'media.uploaded by Asha Rao',
-    'session.ended by Asha Rao',
-    'case.completed by Asha Rao',
-    'case.forwarded by Asha Rao',
+    'session.started by Field Officer',
+    'media.registered by Field Officer',
+    'media.uploaded by Field Officer',
+    'media.registered by Field Officer',
+    'media.uploaded by Field Officer',
+    'session.ended by Field Officer',
+    'case.completed by Field Officer',
+    'case.forwarded by Field Officer',
     'case.returned by Loan system (reviewer)',
-    'media.deleted by Asha Rao',
+    'media.deleted by Field Officer',
     'case.reassigned by Loan system (administrator)',
   ]);
 });
@@ -54,12 +54,17 @@ test("the report lists the officer's edits with old and new values", async () =>
   const {edits} = await fetchReport(lender, loanCase);
 
   expect(edits).toMatchObject([
-    {field: 'ratePct', oldValue: '12', newValue: '0', officerName: 'Asha Rao'},
+    {
+      field: 'ratePct',
+      oldValue: '12',
+      newValue: '0',
+      officerName: 'Field Officer',
+    },
     {
       field: 'emi',
       oldValue: '8884.88',
       newValue: '8333.33',
-      officerName: 'Asha Rao',
+      officerName: 'Field Officer',
     },
   ]);
 });

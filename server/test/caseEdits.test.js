@@ -15,11 +15,11 @@ const editCase = (fields, {id} = loanCase) =>
   lender.officer.put(`/cases/${id}`, fields);
 
 test('an edit changes only the fields that it names', async () => {
-  const {body} = await editCase({borrowerName: 'Ramesh K. Gowda'});
+  const {body} = await editCase({borrowerName: 'Riverside Rice Mills'});
 
   expect(body).toEqual({
     ...loanCase,
-    borrowerName: 'Ramesh K. Gowda',
+    borrowerName: 'Riverside Rice Mills',
     version: 2,
     updatedAt: expect.any(String),
   });

@@ -14,7 +14,7 @@ const HEADER =
 
 const STORED_CASE = {
   dealNumber: 'DL-1',
-  borrowerName: 'José Traders',
+  borrowerName: 'Café Traders',
   borrowerPhone: '+919845012345',
   expectedAddress: '14 Weavers Lane',
   expectedLat: 12.945,
@@ -191,7 +191,7 @@ test.each([
   ],
   [
     'has an unclosed quote',
-    () => buildCsv({borrowerName: '"José'}),
+    () => buildCsv({borrowerName: '"Café'}),
     'never closed',
   ],
   [

@@ -14,7 +14,7 @@ let colleague;
 
 beforeAll(async () => {
   lender = await createLender(server);
-  colleague = await provisionOfficer(server, lender.orgId, 'Dev Shah');
+  colleague = await provisionOfficer(server, lender.orgId, 'Second User');
   const forwardedLast = await createCaseInStatus(lender, 'completed', {
     dealNumber: 'DL-1',
   });
@@ -26,7 +26,7 @@ beforeAll(async () => {
   await forwardCase(lender.officer, forwardedLast);
   await createAssignedCase(lender, {
     dealNumber: 'DL-3',
-    borrowerName: "Anita D'Souza",
+    borrowerName: "Lakeside Baker's",
     expectedAddress: '100% Cotton Mills',
   });
   await createAssignedCase(lender, {
@@ -65,7 +65,9 @@ test('each case has its own flags', async () => {
 test("the officer filter lists that officer's cases with their name", async () => {
   const {items} = await listCases({officerId: colleague.id});
 
-  expect(items).toMatchObject([{dealNumber: 'DL-4', officerName: 'Dev Shah'}]);
+  expect(items).toMatchObject([
+    {dealNumber: 'DL-4', officerName: 'Second User'},
+  ]);
 });
 
 test('a page reports the total count', async () => {
@@ -94,11 +96,11 @@ describe('search', () => {
 
   test.each([
     ['dl-2', ['DL-2']],
-    ["  d'souza anita ", ['DL-3']],
+    ["  baker's lakeside ", ['DL-3']],
     ['+91 98111 22233', ['DL-4']],
     ['%', ['DL-3']],
     ['DL_1', []],
-    ['\0anita', ['DL-3']],
+    ['\0lakeside', ['DL-3']],
     ['\\', []],
     ['', ['DL-4', 'DL-3', 'DL-2', 'DL-1']],
   ])('for %j finds %j', async (search, expectedDealNumbers) => {

@@ -26,7 +26,7 @@ describe('on a new database', () => {
       '--name',
       'Kaveri Finance',
       '--admin-name',
-      'Meera Iyer',
+      'Test Administrator',
       '--admin-phone',
       phone,
     );
@@ -45,7 +45,7 @@ describe('on a new database', () => {
     expect(JSON.parse(stdout)).toMatchObject({
       organization: {name: 'Kaveri Finance'},
       administrator: {
-        name: 'Meera Iyer',
+        name: 'Test Administrator',
         phone: '+919700012345',
         role: 'administrator',
       },
@@ -113,7 +113,7 @@ describe('with several organizations', () => {
     const user = await runForLender(
       'create-administrator',
       '--name',
-      'Dev Shah',
+      'Second User',
       '--phone',
       generatePhone(),
     );

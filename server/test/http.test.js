@@ -177,7 +177,7 @@ describe('logs', () => {
   test('hold no token, code or borrower data', async () => {
     const {officer, reviewer} = lender;
     await createCaseInStatus(lender, 'accepted');
-    await reviewer.get('/back-office/cases?search=Ramesh');
+    await reviewer.get('/back-office/cases?search=Riverside');
 
     const codePattern = new RegExp(
       `[^0-9a-f]${readLastCode(server, officer.phone)}[^0-9a-f]`,
@@ -189,7 +189,7 @@ describe('logs', () => {
         officer.refreshToken,
         officer.phone,
         reviewer.token,
-        'Ramesh',
+        'Riverside',
         '9876543210',
       ]),
     ).toEqual([]);
@@ -205,11 +205,11 @@ describe('logs', () => {
     );
 
     await lender.officer
-      .put(`/cases/${id}`, {borrowerName: 'Suresh Babu'})
+      .put(`/cases/${id}`, {borrowerName: 'Hilltop Stores'})
       .expect(500);
 
     await expect
-      .poll(() => findLogged(['reject_all', 'Suresh', 'Market Road']))
+      .poll(() => findLogged(['reject_all', 'Hilltop', 'Market Road']))
       .toEqual(['reject_all']);
   });
 });

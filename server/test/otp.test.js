@@ -187,7 +187,7 @@ describe('verifying a code', () => {
     expect(response.body.officer).toEqual({
       id: officer.id,
       phone: officer.phone,
-      name: 'Asha Rao',
+      name: 'Field Officer',
       orgId: lender.orgId,
       active: true,
     });

@@ -144,7 +144,7 @@ test('a new phone number signs the officer out', async () => {
 });
 
 test('a new name keeps the officer signed in', async () => {
-  await editOfficer({name: 'Asha Menon'});
+  await editOfficer({name: 'Renamed Officer'});
 
   expect((await officer.get('/cases')).status).toBe(200);
 });

@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 const createUser = (collection, fields) =>
   administrator.post(`/back-office/${collection}`, {
-    name: 'Dev Shah',
+    name: 'Second User',
     phone: generatePhone(),
     ...fields,
   });
@@ -32,12 +32,12 @@ const listNames = async (collection, query) =>
 describe('officers', () => {
   test('are stored with a trimmed name and an E.164 number', async () => {
     const {body} = await createUser('officers', {
-      name: ' Dev Shah ',
+      name: ' Second User ',
       phone: '0091 (97000) 12345',
     });
 
     expect(body).toMatchObject({
-      name: 'Dev Shah',
+      name: 'Second User',
       phone: '+919700012345',
       role: 'officer',
       active: true,
@@ -70,11 +70,11 @@ describe('officers', () => {
   });
 
   test.each([
-    [{}, ['Asha Rao', 'Dev Shah']],
-    [{active: true}, ['Dev Shah']],
-    [{active: false}, ['Asha Rao']],
-    [{search: 'shah dev'}, ['Dev Shah']],
-    [{page: 2, pageSize: 1}, ['Dev Shah']],
+    [{}, ['Field Officer', 'Second User']],
+    [{active: true}, ['Second User']],
+    [{active: false}, ['Field Officer']],
+    [{search: 'user second'}, ['Second User']],
+    [{page: 2, pageSize: 1}, ['Second User']],
   ])('are listed with %j', async (query, expectedNames) => {
     await createUser('officers');
     await updateUser('officers', lender.officer, {active: false});
@@ -94,7 +94,10 @@ describe('staff', () => {
   test('are listed apart from officers', async () => {
     await createUser('staff', {role: 'reviewer'});
 
-    expect(await listNames('staff')).toEqual(['Dev Shah', 'Meera Iyer']);
+    expect(await listNames('staff')).toEqual([
+      'Second User',
+      'Test Administrator',
+    ]);
   });
 
   test('can have the number of their own officer account', async () => {

@@ -49,7 +49,7 @@ export const DEMO_CASES = [
     status: 'assigned',
     fields: {
       dealNumber: 'DL-2027-0168',
-      borrowerName: 'Lakshmi Narayanan',
+      borrowerName: 'Lakeview Guest House',
       borrowerPhone: '+919845010168',
       expectedAddress: '5, 3rd Cross, Kengeri Satellite Town, Bengaluru',
       expectedLat: 12.9177,
@@ -136,7 +136,7 @@ export const DEMO_CASES = [
     status: 'completed',
     fields: {
       dealNumber: 'DL-2027-0149',
-      borrowerName: 'Joseph Fernandes',
+      borrowerName: 'Cooke Town Pharmacy',
       borrowerPhone: '+919845010149',
       expectedAddress: '9 Wheeler Road, Cooke Town, Bengaluru',
       expectedLat: 13.0025,

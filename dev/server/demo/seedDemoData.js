@@ -27,7 +27,7 @@ const ORGANIZATION_NAME = 'Cauvery Rural Finance';
 
 const FORWARDING_DELAY_MS = 40 * 60 * 1000;
 
-const SECOND_OFFICER = {name: 'Arjun Shetty', phone: '+919876543211'};
+const SECOND_OFFICER = {name: 'Second Officer', phone: '+919876543211'};
 
 // The control panel's versions 0.8.0 and 0.9.0 show the update screen and the banner.
 const APP_CONFIG = {

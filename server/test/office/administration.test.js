@@ -29,7 +29,7 @@ const requestOfficerCode = phone =>
 
 test('adds an officer, who can then ask for a code', async () => {
   await submitForm('/office/officers/new', '/new', {
-    name: 'Deepa Menon',
+    name: 'New Officer',
     phone: '+91 91234-56789',
   });
 
@@ -38,7 +38,7 @@ test('adds an officer, who can then ask for a code', async () => {
 
 test('says beside the field that a number is taken', async () => {
   const page = await submitForm('/office/officers/new', '/new', {
-    name: 'Deepa Menon',
+    name: 'New Officer',
     phone: lender.officer.phone,
   });
 
@@ -65,11 +65,11 @@ test('renames an officer', async () => {
   const {id, phone} = lender.officer;
 
   const page = await submitForm(`/office/officers/${id}`, id, {
-    name: 'Asha R. Rao',
+    name: 'Renamed Officer',
     phone,
   });
 
-  expect(page.getTexts('tbody th strong')).toEqual(['Asha R. Rao']);
+  expect(page.getTexts('tbody th strong')).toEqual(['Renamed Officer']);
 });
 
 test("counts only an officer's open cases", async () => {
@@ -84,7 +84,7 @@ test("counts only an officer's open cases", async () => {
 test('adds a staff member in the chosen role', async () => {
   const phone = generatePhone();
   await submitForm('/office/staff/new', '/new', {
-    name: 'Anil Bose',
+    name: 'New Reviewer',
     phone,
     role: 'reviewer',
   });
@@ -145,12 +145,12 @@ test('reassigns a case', async () => {
 });
 
 test('tells officers of the same name apart by phone number', async () => {
-  const officer = await provisionOfficer(server, lender.orgId, 'Asha Rao');
+  const officer = await provisionOfficer(server, lender.orgId, 'Field Officer');
 
   const page = await browser.get('/office/cases/new');
 
   expect(page.getTexts(`option[value=${officer.id}]`)).toEqual([
-    `Asha Rao (${officer.phone})`,
+    `Field Officer (${officer.phone})`,
   ]);
 });
 

@@ -93,10 +93,12 @@ test("counts only a search's matches in the status tabs", async () => {
 test('keeps the filters in the link to the next page', async () => {
   await createManyCases(26);
 
-  const page = await browser.get('/office/cases?status=assigned&search=ramesh');
+  const page = await browser.get(
+    '/office/cases?status=assigned&search=riverside',
+  );
 
   expect(page.$('[aria-label="Next page"]').attr('href')).toBe(
-    '/office/cases?status=assigned&search=ramesh&page=2',
+    '/office/cases?status=assigned&search=riverside&page=2',
   );
 });
 
@@ -104,7 +106,7 @@ test.each([
   ['page=2', '26–26 of 26'],
   ['page=99', '26–26 of 26'],
   ['page=99999999999999999999', '1–25 of 26'],
-  ['search=%00ramesh', '1–25 of 26'],
+  ['search=%00riverside', '1–25 of 26'],
   ['page=-1', '1–25 of 26'],
   ['page=x&status=x&search=a&search=b', '1–25 of 26'],
 ])('reads ?%s as cases %s', async (query, range) => {

@@ -89,15 +89,17 @@ describe('flags', () => {
 });
 
 test("shows a field's original value after the officer's edits", async () => {
-  const loanCase = await createAssignedCase(lender, {borrowerName: 'Ramesh'});
-  for (const borrowerName of ['Ramesh K', 'Ramesh Kumar']) {
+  const loanCase = await createAssignedCase(lender, {
+    borrowerName: 'Riverside',
+  });
+  for (const borrowerName of ['Riverside M', 'Riverside Mills']) {
     await lender.officer
       .put(`/cases/${loanCase.id}`, {borrowerName})
       .expect(200);
   }
 
   expect((await openReport(loanCase)).getTexts('.changed-value')).toEqual([
-    'Was Ramesh',
+    'Was Riverside',
   ]);
 });
 
@@ -188,7 +190,7 @@ test('lists the history newest first, with consecutive uploads as one entry', as
     'Visit ended',
     '2 files uploaded',
     'Visit started',
-    'Assigned to Asha Rao',
+    'Assigned to Field Officer',
   ]);
 });
 

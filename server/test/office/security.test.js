@@ -11,7 +11,7 @@ import {buildDocument, storeFile} from '../support/media.js';
 import {createBrowser, signInNewStaff} from '../support/officeBrowser.js';
 import {useTestServer} from '../support/testServer.js';
 
-const MARKUP = `"'><b data-injected>Ravi & Sons</b>`;
+const MARKUP = `"'><b data-injected>Nuts & Bolts</b>`;
 
 const server = useTestServer();
 let lender, administrator, reviewer, loanCase;

@@ -22,7 +22,7 @@ export const requestCode = async (server, phone) => {
   return readLastCode(server, phone);
 };
 
-export const provisionOfficer = (server, orgId, name = 'Asha Rao') =>
+export const provisionOfficer = (server, orgId, name = 'Field Officer') =>
   createOfficer(server, createCliActor(orgId), {name, phone: generatePhone()});
 
 /** Returns a new officer's record, with their `refreshToken` and a signed-in client's methods. */
@@ -51,7 +51,7 @@ const createApiKeyClient = async (server, orgId, role) => {
 export const createLender = async server => {
   const {organization, administrator} = await createOrganization(server, {
     name: `Lender ${randomUUID()}`,
-    administrator: {name: 'Meera Iyer', phone: generatePhone()},
+    administrator: {name: 'Test Administrator', phone: generatePhone()},
   });
   const orgId = organization.id;
   return {

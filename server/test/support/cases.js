@@ -17,7 +17,7 @@ export const getLatitudeAt = distanceM =>
 export const buildCase = (officer, fields) => ({
   officerId: officer.id,
   dealNumber: `DL-${randomUUID()}`,
-  borrowerName: 'Ramesh Kumar',
+  borrowerName: 'Riverside Mills',
   borrowerPhone: '+919876543210',
   expectedAddress: '14 Market Road, Bengaluru',
   expectedLat: EXPECTED_POINT.lat,

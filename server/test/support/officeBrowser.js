@@ -90,7 +90,7 @@ export const createBrowser = server => {
 
 export const provisionStaff = (server, {orgId}, role) =>
   createStaff(server, createCliActor(orgId), {
-    name: 'Kiran Shah',
+    name: 'Office User',
     phone: generatePhone(),
     role,
   });

@@ -9,7 +9,7 @@ const CASES = [
   },
   {
     id: 'cafe',
-    borrowerName: 'D’Souza Café',
+    borrowerName: 'Baker’s Café',
     dealNumber: 'DL-2027-0157',
     expectedAddress: '8 Market Road, Mysuru',
   },
@@ -21,7 +21,7 @@ test.each([
   ['0157', ['cafe']],
   ['dl20270142', ['textiles']],
   ['०१४२', ['textiles']],
-  ["d'souza cafe", ['cafe']],
+  ["baker's cafe", ['cafe']],
   ['bengaluru kaveri', ['textiles']],
   ['kaveri mysuru', []],
   ['(', []],
