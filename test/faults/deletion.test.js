@@ -6,7 +6,7 @@ import {discardJob} from '@redux/thunks/uploads';
 import {endVisit, startVisit} from '@redux/thunks/visit';
 import {fetchReport, fetchStatus} from './support/backOffice';
 import {REGISTER, UPLOAD} from './support/link';
-import {createGate, loseResponse, respondWith} from './support/linkFaults';
+import {createLatch, loseResponse, respondWith} from './support/linkFaults';
 import {
   MINUTE_MS,
   findAudio,
@@ -24,7 +24,7 @@ import {
 import {listPartialSizes, listStoredHashes} from './support/server';
 
 /** Resolves everything that either side still has of the media. */
-const listRemains = async (phone, caseId, mediaId) => [
+const listMediaCopies = async (phone, caseId, mediaId) => [
   ...listLocalFiles(phone).filter(path => path.includes(mediaId)),
   ...[findMedia(phone, caseId, mediaId)].filter(Boolean),
   ...(await fetchReport(caseId)).media.filter(
@@ -36,15 +36,15 @@ const listRemains = async (phone, caseId, mediaId) => [
 
 describe('a deleted photo', () => {
   test.each([
-    ['before its upload', REGISTER, gate => gate.holdRequest],
-    ['after its registration', UPLOAD, gate => gate.holdRequest],
-    ['during its upload', UPLOAD, gate => gate.holdAfter(1000)],
+    ['before its upload', REGISTER, latch => latch.holdRequest],
+    ['after its registration', UPLOAD, latch => latch.holdRequest],
+    ['during its upload', UPLOAD, latch => latch.holdAfter(1000)],
     ['before its acknowledgement', UPLOAD, () => loseResponse],
   ])(
     'is gone from both sides when deleted offline %s',
     async (_, route, getFault) => {
       const {phone, caseId} = await setUpVisitedCase();
-      phone.link.addFault(route, getFault(createGate()));
+      phone.link.addFault(route, getFault(createLatch()));
       const photoId = await takePhoto(phone, caseId);
       await goOffline(phone);
 
@@ -52,7 +52,7 @@ describe('a deleted photo', () => {
       await goOnline(phone);
       await phone.dispatch(syncCases());
 
-      expect(await listRemains(phone, caseId, photoId)).toEqual([]);
+      expect(await listMediaCopies(phone, caseId, photoId)).toEqual([]);
       expect(listJobs(phone)).toEqual([]);
     },
   );
@@ -64,12 +64,12 @@ describe('a deleted photo', () => {
     await phone.dispatch(deleteMedia(caseId, [photoId]));
     await goOnline(phone);
 
-    expect(await listRemains(phone, caseId, photoId)).toEqual([]);
+    expect(await listMediaCopies(phone, caseId, photoId)).toEqual([]);
   });
 
   test('has its running transfer cancelled', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, createGate().holdAfter(1000));
+    phone.link.addFault(UPLOAD, createLatch().holdAfter(1000));
     const photoId = await takePhoto(phone, caseId);
 
     await phone.dispatch(deleteMedia(caseId, [photoId]));
@@ -77,7 +77,7 @@ describe('a deleted photo', () => {
     expect(phone.link.listRequests(UPLOAD)).toMatchObject([
       {isCancelled: true},
     ]);
-    expect(await listRemains(phone, caseId, photoId)).toEqual([]);
+    expect(await listMediaCopies(phone, caseId, photoId)).toEqual([]);
   });
 
   test('is not brought back by a sync while its deletion is unsent', async () => {
@@ -92,13 +92,13 @@ describe('a deleted photo', () => {
 
   test('is not brought back by a sync that was read before the deletion', async () => {
     const {phone, caseId, photoId} = await setUpVisitedCase();
-    const gate = createGate();
-    phone.link.addFault('GET /cases', gate.holdResponse);
+    const latch = createLatch();
+    phone.link.addFault('GET /cases', latch.holdResponse);
     const sync = phone.store.dispatch(syncCases());
     await phone.waitUntilIdle();
     await phone.dispatch(deleteMedia(caseId, [photoId]));
 
-    gate.open();
+    latch.release();
     await sync;
 
     expect(findMedia(phone, caseId, photoId)).toBeUndefined();
@@ -106,16 +106,16 @@ describe('a deleted photo', () => {
 
   test('is deleted again when its registration arrives after the deletion', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    const gate = createGate();
-    phone.link.addFault(REGISTER, gate.deliverLate);
+    const latch = createLatch();
+    phone.link.addFault(REGISTER, latch.deliverLate);
     const photoId = await takePhoto(phone, caseId);
     await phone.dispatch(deleteMedia(caseId, [photoId]));
 
-    gate.open();
+    latch.release();
     await phone.waitUntilIdle();
     await phone.dispatch(syncCases());
 
-    expect(await listRemains(phone, caseId, photoId)).toEqual([]);
+    expect(await listMediaCopies(phone, caseId, photoId)).toEqual([]);
   });
 
   test('cancels an unsent completion that needed it', async () => {
@@ -148,7 +148,7 @@ describe('removing a job from the queue', () => {
     await phone.dispatch(discardJob(listJobs(phone)[0].id));
     await phone.dispatch(forwardCase(caseId));
 
-    expect(await listRemains(phone, caseId, photoId)).toEqual([]);
+    expect(await listMediaCopies(phone, caseId, photoId)).toEqual([]);
     expect(await fetchStatus(caseId)).toBe('forwarded');
   });
 

@@ -5,7 +5,7 @@ import {retryJobs} from '@redux/thunks/uploads';
 import {waitUntil} from './support/activity';
 import {fetchContent, fetchReport} from './support/backOffice';
 import {UPLOAD} from './support/link';
-import {createGate} from './support/linkFaults';
+import {createLatch} from './support/linkFaults';
 import {
   KIBIBYTE,
   MINUTE_MS,
@@ -30,7 +30,7 @@ const selectServerConnections = () =>
     .database('pg_stat_activity')
     .where({applicationName: server.applicationName});
 
-const cutDatabaseConnections = async () => {
+const terminateDatabaseConnections = async () => {
   await selectServerConnections().select(
     server.database.raw('pg_terminate_backend(pid)'),
   );
@@ -40,19 +40,24 @@ const cutDatabaseConnections = async () => {
 const fetchServedHash = async mediaId =>
   calculateSha256((await fetchContent(mediaId)).data);
 
-/** Attaches a document, and holds its upload after 100,000 bytes until `gate.open()`. */
+/** Attaches a document, and holds its upload after 100,000 bytes until `latch.release()`. */
 const setUpHeldUpload = async () => {
   const {phone, caseId} = await setUpVisitedCase();
-  const gate = createGate();
-  phone.link.addFault(UPLOAD, gate.holdAfter(100_000));
-  return {phone, caseId, gate, ...(await attachPdf(phone, caseId, FILE_BYTES))};
+  const latch = createLatch();
+  phone.link.addFault(UPLOAD, latch.holdAfter(100_000));
+  return {
+    phone,
+    caseId,
+    latch,
+    ...(await attachPdf(phone, caseId, FILE_BYTES)),
+  };
 };
 
 /** Runs `fail` when the whole file is on the server's disk, and its transaction is open. */
-const failBeforeCommit = async ({phone, caseId, gate}, fail) => {
+const failBeforeCommit = async ({phone, caseId, latch}, fail) => {
   await server.database.transaction(async transaction => {
     await transaction('cases').where({id: caseId}).forUpdate();
-    gate.open();
+    latch.release();
     await waitUntil(() =>
       selectServerConnections().where({waitEventType: 'Lock'}).first('pid'),
     );
@@ -63,10 +68,10 @@ const failBeforeCommit = async ({phone, caseId, gate}, fail) => {
 
 describe('SIGKILL of the server', () => {
   test('an upload in progress resumes from the bytes on disk', async () => {
-    const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+    const {phone, latch, mediaId, sha256} = await setUpHeldUpload();
 
     await server.restart();
-    gate.open();
+    latch.release();
     await phone.waitUntilIdle();
 
     const offsets = phone.link.listRequests(UPLOAD).map(({offset}) => offset);
@@ -138,22 +143,22 @@ describe('SIGKILL of the server', () => {
   });
 });
 
-describe('cut database connections', () => {
+describe('terminated database connections', () => {
   test('an upload in progress finishes on a new connection', async () => {
-    const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+    const {phone, latch, mediaId, sha256} = await setUpHeldUpload();
 
-    await cutDatabaseConnections();
-    gate.open();
+    await terminateDatabaseConnections();
+    latch.release();
     await phone.waitUntilIdle();
 
     expect(await fetchServedHash(mediaId)).toBe(sha256);
   });
 
-  test('an upload whose transaction is cut is not acknowledged', async () => {
+  test('an upload whose transaction is aborted is not acknowledged', async () => {
     const upload = await setUpHeldUpload();
     const {phone, mediaId} = upload;
 
-    await failBeforeCommit(upload, cutDatabaseConnections);
+    await failBeforeCommit(upload, terminateDatabaseConnections);
 
     expect(listJobs(phone)).toMatchObject([
       {state: 'pending', lastError: 'server_error'},
@@ -162,9 +167,9 @@ describe('cut database connections', () => {
     expect((await fetchContent(mediaId)).status).toBe(404);
   });
 
-  test('an upload whose transaction is cut is stored once by its retry', async () => {
+  test('an upload whose transaction is aborted is stored once by its retry', async () => {
     const upload = await setUpHeldUpload();
-    await failBeforeCommit(upload, cutDatabaseConnections);
+    await failBeforeCommit(upload, terminateDatabaseConnections);
 
     await upload.phone.advance(MINUTE_MS);
 
@@ -179,7 +184,7 @@ describe('cut database connections', () => {
 
   test('a deleted file is removed even when only the disk had it', async () => {
     const upload = await setUpHeldUpload();
-    await failBeforeCommit(upload, cutDatabaseConnections);
+    await failBeforeCommit(upload, terminateDatabaseConnections);
 
     await upload.phone.dispatch(deleteMedia(upload.caseId, [upload.mediaId]));
 
@@ -217,11 +222,11 @@ describe('failing disk writes', () => {
 });
 
 test('an upload is not acknowledged when its partial file is removed under it', async () => {
-  const {phone, gate, mediaId, sha256} = await setUpHeldUpload();
+  const {phone, latch, mediaId, sha256} = await setUpHeldUpload();
   const partialDirectory = path.join(server.mediaDirectory, 'partial');
   rmSync(partialDirectory, {recursive: true});
 
-  gate.open();
+  latch.release();
   await phone.waitUntilIdle();
   expect(listJobs(phone)).toMatchObject([{lastError: 'server_error'}]);
 

@@ -3,7 +3,7 @@ import {editCase} from '@redux/thunks/cases';
 import {retryJobs} from '@redux/thunks/uploads';
 import {fetchContent} from './support/backOffice';
 import {REGISTER, UPLOAD} from './support/link';
-import {createGate, cutAfter, respondWith} from './support/linkFaults';
+import {createLatch, abortAfter, respondWith} from './support/linkFaults';
 import {
   KIBIBYTE,
   MEBIBYTE,
@@ -24,9 +24,9 @@ const listOffsets = phone =>
   phone.link.listRequests(UPLOAD).map(request => request.offset);
 
 describe('resuming', () => {
-  test("a cut upload continues from the server's offset", async () => {
+  test("an aborted upload continues from the server's offset", async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, cutAfter(30_000));
+    phone.link.addFault(UPLOAD, abortAfter(30_000));
 
     const {mediaId, sha256} = await attachPdf(phone, caseId, FILE_BYTES);
 
@@ -36,7 +36,7 @@ describe('resuming', () => {
 
   test('a job that was uploading at a restart is pending again', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, createGate().holdAfter(30_000));
+    phone.link.addFault(UPLOAD, createLatch().holdAfter(30_000));
     await attachPdf(phone, caseId, FILE_BYTES);
     expect(listJobs(phone)).toMatchObject([{state: 'uploading'}]);
 
@@ -47,7 +47,7 @@ describe('resuming', () => {
 
   test("an upload continues from the server's offset after a restart", async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, createGate().holdAfter(30_000));
+    phone.link.addFault(UPLOAD, createLatch().holdAfter(30_000));
     const {mediaId, sha256} = await attachPdf(phone, caseId, FILE_BYTES);
 
     await phone.restart();
@@ -56,9 +56,9 @@ describe('resuming', () => {
     expect(listStoredHashes(mediaId)).toEqual([sha256]);
   });
 
-  test('a 20 MB document finishes on a link that is cut after every megabyte', async () => {
+  test('a 20 MB document finishes on a link that disconnects after every megabyte', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, cutAfter(MEBIBYTE), Infinity);
+    phone.link.addFault(UPLOAD, abortAfter(MEBIBYTE), Infinity);
 
     const {mediaId, sha256} = await attachPdf(phone, caseId, 20 * MEBIBYTE);
 
@@ -72,7 +72,7 @@ describe('resuming', () => {
       UPLOAD,
       exchange => {
         phone.link.addFault(REGISTER, respondWith(503));
-        return cutAfter(8000)(exchange);
+        return abortAfter(8000)(exchange);
       },
       12,
     );
@@ -87,12 +87,12 @@ describe('resuming', () => {
 
   test('an upload is repeated with a new token when its token has expired', async () => {
     const {phone, officer, caseId} = await setUpVisitedCase();
-    const gate = createGate();
-    phone.link.addFault(UPLOAD, gate.holdRequest);
+    const latch = createLatch();
+    phone.link.addFault(UPLOAD, latch.holdRequest);
     const {mediaId, sha256} = await attachPdf(phone, caseId, FILE_BYTES);
     await expireAccessTokens(officer);
 
-    gate.open();
+    latch.release();
     await phone.waitUntilIdle();
 
     expect(listStoredHashes(mediaId)).toEqual([sha256]);
@@ -100,7 +100,7 @@ describe('resuming', () => {
 
   test('a partly uploaded file is not served', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, createGate().holdAfter(30_000));
+    phone.link.addFault(UPLOAD, createLatch().holdAfter(30_000));
 
     const {mediaId} = await attachPdf(phone, caseId, FILE_BYTES);
 
@@ -111,7 +111,7 @@ describe('resuming', () => {
 describe('timeouts', () => {
   test('a transfer is cancelled after 20 s without progress', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(UPLOAD, createGate().holdAfter(30_000));
+    phone.link.addFault(UPLOAD, createLatch().holdAfter(30_000));
     await attachPdf(phone, caseId, FILE_BYTES);
     const [request] = phone.link.listRequests(UPLOAD);
 
@@ -124,11 +124,11 @@ describe('timeouts', () => {
 
   test('a slow transfer that keeps moving is never cancelled', async () => {
     const {phone, caseId} = await setUpVisitedCase();
-    const gate = createGate();
+    const latch = createLatch();
     let reportProgress;
     phone.link.addFault(UPLOAD, exchange => {
       ({reportProgress} = exchange);
-      return gate.holdRequest(exchange);
+      return latch.holdRequest(exchange);
     });
     const {mediaId, sha256} = await attachPdf(phone, caseId, FILE_BYTES);
 
@@ -137,7 +137,7 @@ describe('timeouts', () => {
       reportProgress(sentBytes);
     }
     expect(phone.select(selectSentBytes)).toBe(100_000);
-    gate.open();
+    latch.release();
     await phone.waitUntilIdle();
 
     expect(phone.link.listRequests(UPLOAD)).toMatchObject([

@@ -7,7 +7,7 @@ import {
 } from '../support/backOffice';
 import {REGISTER, UPLOAD} from '../support/link';
 import {
-  cutAfter,
+  abortAfter,
   dropRequest,
   loseResponse,
   respondWith,
@@ -16,7 +16,7 @@ import {
 import {SECOND_MS, goOffline, goOnline} from '../support/officer';
 import {expireAccessTokens, expireAllTokens} from '../support/server';
 import {pickItem} from './officerSteps';
-import {openGate} from './world';
+import {releaseLatch} from './context';
 
 const EDIT = 'PUT /cases/:id';
 const ROUTES = [
@@ -42,15 +42,18 @@ const STORAGE_OPERATIONS = [
   'files.getSize',
 ];
 
-const review = async ({reassignedCaseIds}, {caseId, choice}) => {
+const reviewCase = async ({reassignedCaseIds}, {caseId, choice}) => {
   if ((await fetchStatus(caseId)) === 'forwarded') {
-    // Accepting is final, so it would shut out a former assignee's unsent evidence.
+    // Accepting is final, so it would reject a former assignee's unsent evidence.
     const canAccept = choice % 3 === 0 && !reassignedCaseIds.has(caseId);
     await (canAccept ? acceptCase(caseId) : returnCase(caseId, 'Go again'));
   }
 };
 
-const reassign = async ({officers, reassignedCaseIds}, {caseId, choice}) => {
+const reassignCase = async (
+  {officers, reassignedCaseIds},
+  {caseId, choice},
+) => {
   if ((await fetchStatus(caseId)) !== 'accepted') {
     reassignedCaseIds.add(caseId);
     await assignCase(caseId, pickItem(officers, choice));
@@ -59,26 +62,34 @@ const reassign = async ({officers, reassignedCaseIds}, {caseId, choice}) => {
 
 const addLinkFault =
   (getFault, count = 1) =>
-  async (world, {choice}) =>
-    world.phone.link.addFault(pickItem(ROUTES, choice), getFault(world), count);
+  async (context, {choice}) =>
+    context.phone.link.addFault(
+      pickItem(ROUTES, choice),
+      getFault(context),
+      count,
+    );
 
 const loseOneResponseOfEachRoute = async ({phone}) =>
   ROUTES.forEach(route => phone.link.addFault(route, loseResponse));
 
-const cutTransfers = async ({phone}, {choice}) =>
-  phone.link.addFault(UPLOAD, cutAfter(1 + (choice % 2500)), 1 + (choice % 3));
+const abortTransfers = async ({phone}, {choice}) =>
+  phone.link.addFault(
+    UPLOAD,
+    abortAfter(1 + (choice % 2500)),
+    1 + (choice % 3),
+  );
 
-const delayRequest = async (world, {choice}) => {
-  world.hasLateRequest = true;
-  world.phone.link.addFault(
+const delayRequest = async (context, {choice}) => {
+  context.hasLateRequest = true;
+  context.phone.link.addFault(
     pickItem(REORDERABLE_ROUTES, choice),
-    world.gate.deliverLate,
+    context.latch.deliverLate,
   );
 };
 
-const scheduleKill = async (world, {choice}) => {
-  world.cancelKill();
-  world.cancelKill = world.phone.killAfterWrites(choice % 30);
+const scheduleKill = async (context, {choice}) => {
+  context.cancelKill();
+  context.cancelKill = context.phone.killAfterWrites(choice % 30);
 };
 
 const failStorage = ({phone}, {choice}) =>
@@ -86,8 +97,8 @@ const failStorage = ({phone}, {choice}) =>
 
 /** By name: `[weight, step]`. */
 export const ENVIRONMENT_STEPS = {
-  review: [8, review],
-  reassign: [2, reassign],
+  review: [8, reviewCase],
+  reassign: [2, reassignCase],
   wait: [4, ({phone}) => phone.advance(21 * SECOND_MS)],
   goOffline: [2, ({phone}) => goOffline(phone)],
   goOnline: [5, ({phone}) => goOnline(phone)],
@@ -97,11 +108,11 @@ export const ENVIRONMENT_STEPS = {
   loseResponse: [4, addLinkFault(() => loseResponse)],
   loseOneResponseOfEachRoute: [2, loseOneResponseOfEachRoute],
   showCaptivePortal: [1, addLinkFault(() => showCaptivePortal)],
-  holdRequest: [2, addLinkFault(({gate}) => gate.holdRequest)],
-  holdResponse: [3, addLinkFault(({gate}) => gate.holdResponse)],
+  holdRequest: [2, addLinkFault(({latch}) => latch.holdRequest)],
+  holdResponse: [3, addLinkFault(({latch}) => latch.holdResponse)],
   delayRequest: [1, delayRequest],
-  openGate: [3, openGate],
-  cutTransfers: [2, cutTransfers],
+  releaseLatch: [3, releaseLatch],
+  abortTransfers: [2, abortTransfers],
   expireAccessTokens: [2, ({officers}) => expireAccessTokens(officers[0])],
   expireSignIn: [1, ({officers}) => expireAllTokens(officers[0])],
   failStorage: [1, failStorage],

@@ -42,7 +42,7 @@ export const expectSessionsEnded = ({ledger}, report) => {
   );
 };
 
-export const expectEachChangeAppliedOnce = (world, report) => {
+export const expectEachChangeAppliedOnce = (context, report) => {
   const entries = report.history
     .filter(({action}) => SINGLE_ACTIONS.includes(action))
     .map(({action, details}) =>
@@ -50,7 +50,7 @@ export const expectEachChangeAppliedOnce = (world, report) => {
     );
   expect(entries).toEqual([...new Set(entries)]);
 
-  const forwardIds = world.phone.link
+  const forwardIds = context.phone.link
     .listRequests('POST /cases/:id/forward')
     .filter(request => request.id === report.case.id)
     .map(request => request.json.operationId);
@@ -60,10 +60,10 @@ export const expectEachChangeAppliedOnce = (world, report) => {
   expect(forwards.length).toBeLessThanOrEqual(new Set(forwardIds).size);
 };
 
-export const expectLastEditStored = (world, report) => {
-  const tenureMonths = world.editedTenures.get(report.case.id);
+export const expectLastEditStored = (context, report) => {
+  const tenureMonths = context.editedTenures.get(report.case.id);
   // Two officers' edits of one case arrive in either order.
-  if (tenureMonths && !world.reassignedCaseIds.has(report.case.id)) {
+  if (tenureMonths && !context.reassignedCaseIds.has(report.case.id)) {
     expect(report.case.tenureMonths).toBe(tenureMonths);
   }
 };

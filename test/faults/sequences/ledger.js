@@ -9,7 +9,7 @@ const isAcknowledged = (link, {mediaId, chunkIndex}) =>
     .some(({response}) => response.body.includes(`/${mediaId}-${chunkIndex}.`));
 
 /**
- * The test's own account of everything that the app has shown as saved. It hashes each
+ * An independent record of the media that the app has reported as saved. It hashes each
  * file itself, and notes each one that the app removes without an acknowledgement.
  */
 export const createLedger = phone => {

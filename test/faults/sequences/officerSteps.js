@@ -1,4 +1,4 @@
-// Each step is `(world, {caseId, choice})`, where `choice` is a random natural number.
+// Each step is `(context, {caseId, choice})`, where `choice` is a random natural number.
 import {selectIsSignedIn} from '@redux/selectors/app';
 import {selectCaseMedia} from '@redux/selectors/evidence';
 import {selectRunningSession} from '@redux/selectors/visit';
@@ -8,7 +8,7 @@ import {deleteMedia} from '@redux/thunks/media';
 import {retryJobs} from '@redux/thunks/uploads';
 import {endVisit, startVisit} from '@redux/thunks/visit';
 import {attachPdf, signIn, takePhoto} from '../support/officer';
-import {relaunchIfStopped, startSync} from './world';
+import {relaunchIfStopped, startSync} from './context';
 
 const RETRY_COUNT = 4;
 
@@ -23,34 +23,36 @@ const finishVisit = ({phone}) => phone.dispatch(endVisit('Shop was open'));
 
 const addPhoto = ({phone}, {caseId}) => takePhoto(phone, caseId);
 
-const runVisit = async (world, input) => {
-  if (!world.phone.select(selectRunningSession)) {
-    await beginVisit(world, input);
+const runVisit = async (context, input) => {
+  if (!context.phone.select(selectRunningSession)) {
+    await beginVisit(context, input);
   }
-  await addPhoto(world, input);
-  await finishVisit(world);
+  await addPhoto(context, input);
+  await finishVisit(context);
 };
 
-const complete = ({phone}, {caseId}) => phone.dispatch(completeCase(caseId));
+const requestCompletion = ({phone}, {caseId}) =>
+  phone.dispatch(completeCase(caseId));
 
-const forward = ({phone}, {caseId}) => phone.dispatch(forwardCase(caseId));
+const requestForward = ({phone}, {caseId}) =>
+  phone.dispatch(forwardCase(caseId));
 
 const retryUploads = ({phone}) => phone.dispatch(retryJobs());
 
-const finishCase = async (world, input) => {
-  await complete(world, input);
+const finishCase = async (context, input) => {
+  await requestCompletion(context, input);
   for (let retryCount = 0; retryCount < RETRY_COUNT; retryCount += 1) {
-    await retryUploads(world);
+    await retryUploads(context);
   }
-  await forward(world, input);
+  await requestForward(context, input);
 };
 
-const runWholeCase = async (world, input) => {
-  await runVisit(world, input);
-  await finishCase(world, input);
+const runWholeCase = async (context, input) => {
+  await runVisit(context, input);
+  await finishCase(context, input);
 };
 
-const edit = async ({phone, editedTenures}, {caseId, choice}) => {
+const editTenure = async ({phone, editedTenures}, {caseId, choice}) => {
   const tenureMonths = 1 + (choice % 480);
   editedTenures.set(caseId, null);
   await phone.dispatch(editCase(caseId, {tenureMonths}));
@@ -73,18 +75,18 @@ const deleteItem = async ({phone, ledger}, {caseId, choice}) => {
 };
 
 /** The first officer signs in three times out of four. */
-const signInOfficer = async (world, {choice}) => {
-  await signIn(world.phone, world.officers[choice % 4 === 3 ? 1 : 0]);
-  await relaunchIfStopped(world);
-  await startSync(world);
+const signInOfficer = async (context, {choice}) => {
+  await signIn(context.phone, context.officers[choice % 4 === 3 ? 1 : 0]);
+  await relaunchIfStopped(context);
+  await startSync(context);
 };
 
 /** While the sign-in screen shows, signing in is all that an officer can do. */
-const requireSignIn = step => async (world, input) => {
-  if (!world.phone.select(selectIsSignedIn)) {
-    await signInOfficer(world, input);
+const requireSignIn = step => async (context, input) => {
+  if (!context.phone.select(selectIsSignedIn)) {
+    await signInOfficer(context, input);
   }
-  await step(world, input);
+  await step(context, input);
 };
 
 /** By name: `[weight, step]`. */
@@ -96,10 +98,10 @@ export const OFFICER_STEPS = Object.fromEntries(
     runWholeCase: [7, runWholeCase],
     addPhoto: [5, addPhoto],
     addDocument: [2, ({phone}, {caseId}) => attachPdf(phone, caseId)],
-    edit: [3, edit],
+    edit: [3, editTenure],
     deleteItem: [6, deleteItem],
-    complete: [3, complete],
-    forward: [2, forward],
+    complete: [3, requestCompletion],
+    forward: [2, requestForward],
     finishCase: [4, finishCase],
     refresh: [5, startSync],
     retryUploads: [2, retryUploads],

@@ -6,21 +6,21 @@ import {discardJob, retryJobs} from '@redux/thunks/uploads';
 import {endVisit} from '@redux/thunks/visit';
 import {fetchStatus, returnCase} from '../support/backOffice';
 import {MINUTE_MS, listJobs, signIn} from '../support/officer';
-import {openGate, relaunchIfStopped, startSync} from './world';
+import {releaseLatch, relaunchIfStopped, startSync} from './context';
 
 const STATUS_ACTIONS = ['completeCase', 'forwardCase'];
 
-export const stopFaults = async world => {
-  const {phone} = world;
-  world.cancelKill();
+export const stopFaults = async context => {
+  const {phone} = context;
+  context.cancelKill();
   phone.link.clearFaults();
   await phone.update({isConnected: true, failingOperations: []});
-  await openGate(world);
-  await relaunchIfStopped(world);
+  await releaseLatch(context);
+  await relaunchIfStopped(context);
   if (phone.select(selectIsSignedIn)) {
     await phone.dispatch(endVisit());
     // The app learns of an expired sign-in from its next request.
-    await startSync(world);
+    await startSync(context);
   }
 };
 
@@ -44,22 +44,22 @@ const reopenReassignedCases = async ({reassignedCaseIds}) => {
 };
 
 /** Another officer or a late request can make a completion or a forward invalid. */
-const discardOvertakenJobs = async world => {
-  const overtakenJobs = listJobs(world.phone).filter(
+const discardOvertakenJobs = async context => {
+  const overtakenJobs = listJobs(context.phone).filter(
     job =>
       job.isRefused &&
       STATUS_ACTIONS.includes(job.action) &&
-      (world.reassignedCaseIds.has(job.caseId) || world.hasLateRequest),
+      (context.reassignedCaseIds.has(job.caseId) || context.hasLateRequest),
   );
   for (const job of overtakenJobs) {
-    await world.phone.dispatch(discardJob(job.id));
+    await context.phone.dispatch(discardJob(job.id));
   }
 };
 
 /** Pending jobs get only time, so that a job which the queue has forgotten shows as stuck. */
-export const drainQueue = async (world, officer) => {
-  const {phone} = world;
-  await reopenReassignedCases(world);
+export const drainQueue = async (context, officer) => {
+  const {phone} = context;
+  await reopenReassignedCases(context);
   await switchOfficer(phone, officer);
   await phone.dispatch(syncCases());
   await phone.advance(30 * MINUTE_MS);
@@ -67,6 +67,6 @@ export const drainQueue = async (world, officer) => {
   if (failedJobs.length > 0) {
     await phone.dispatch(retryJobs(failedJobs.map(({id}) => id)));
   }
-  await discardOvertakenJobs(world);
+  await discardOvertakenJobs(context);
   await phone.dispatch(syncCases());
 };

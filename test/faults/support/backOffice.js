@@ -29,7 +29,7 @@ export const buildCaseInput = (officer, fields = {}) => {
   return {
     officerId: officer.id,
     dealNumber: `DL-${sequenceNumber}`,
-    borrowerName: 'Meera Nair',
+    borrowerName: 'Riverside Mills',
     borrowerPhone: '+919876543210',
     expectedAddress: '14 MG Road, Bengaluru',
     expectedLat: 12.9716,

@@ -52,7 +52,7 @@ export const sendPart = async (request, byteCount) => {
     () => hasEnded || listPartialSizes(request.id).includes(expectedBytes),
   );
   return {
-    cut: () => outgoing.destroy(),
+    abort: () => outgoing.destroy(),
     sendRest: () => {
       outgoing.end(Buffer.from(request.body.subarray(byteCount)));
       return response;

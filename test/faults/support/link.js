@@ -100,3 +100,5 @@ export const createLink = activity => {
     clearRequests: () => requests.splice(0),
   };
 };
+
+export const REFRESH = 'POST /auth/refresh';

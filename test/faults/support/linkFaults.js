@@ -10,7 +10,7 @@ export const loseResponse = async ({send}) => {
   throw createNetworkError();
 };
 
-/** Answers in place of the server. */
+/** Responds without sending the request to the server. */
 export const respondWith =
   (status, json = {}, headers = {}) =>
   async () => ({status, headers, body: Buffer.from(JSON.stringify(json))});
@@ -21,40 +21,40 @@ export const showCaptivePortal = async () => ({
   body: Buffer.from('<html><body>Accept the terms to connect</body></html>'),
 });
 
-/** Cuts the connection after `byteCount` bytes of an upload, unless the upload is shorter. */
-export const cutAfter =
+/** Aborts the connection after `byteCount` bytes of an upload, unless the upload is shorter. */
+export const abortAfter =
   byteCount =>
   async ({request, send, sendPart}) => {
     if (request.body.length <= byteCount) {
       return send();
     }
-    (await sendPart(byteCount)).cut();
+    (await sendPart(byteCount)).abort();
     throw createNetworkError();
   };
 
-/** Faults that make a request wait until `open()`, so that a test can act meanwhile. */
-export const createGate = () => {
-  let open;
-  const opening = new Promise(resolve => (open = resolve));
+/** Faults that make a request wait until `release()`, so that a test can act meanwhile. */
+export const createLatch = () => {
+  let resolveRelease;
+  const released = new Promise(resolve => (resolveRelease = resolve));
 
-  const waitForOpening = async cancellation => {
-    const isOpen = await Promise.race([opening, cancellation]);
-    if (!isOpen) {
+  const waitForRelease = async cancellation => {
+    const isReleased = await Promise.race([released, cancellation]);
+    if (!isReleased) {
       throw createNetworkError();
     }
   };
 
   return {
-    open: () => open(true),
+    release: () => resolveRelease(true),
 
     holdRequest: async ({send, cancellation}) => {
-      await waitForOpening(cancellation);
+      await waitForRelease(cancellation);
       return send();
     },
 
     holdResponse: async ({send, cancellation}) => {
       const response = await send();
-      await waitForOpening(cancellation);
+      await waitForRelease(cancellation);
       return response;
     },
 
@@ -64,14 +64,14 @@ export const createGate = () => {
       async ({sendPart, reportProgress, cancellation, track}) => {
         const connection = await sendPart(byteCount);
         reportProgress(byteCount);
-        cancellation.then(connection.cut);
-        await waitForOpening(cancellation);
+        cancellation.then(connection.abort);
+        await waitForRelease(cancellation);
         return track(connection.sendRest());
       },
 
-    /** Fails the request on the phone at once, and delivers it to the server on `open()`. */
+    /** Fails the request on the phone at once, and delivers it to the server on `release()`. */
     deliverLate: async ({send}) => {
-      opening.then(() => Promise.allSettled([send()]));
+      released.then(() => Promise.allSettled([send()]));
       throw createNetworkError();
     },
   };

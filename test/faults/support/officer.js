@@ -141,3 +141,10 @@ export const setUpUnsentVisit = async () => {
     photoId: await recordVisit(context.phone, context.caseId),
   };
 };
+
+export const setUpRunningVisit = async state => {
+  const context = await setUpAssignedCase(state);
+  await context.phone.dispatch(startVisit(context.caseId));
+  await context.phone.advance(5 * SECOND_MS);
+  return context;
+};

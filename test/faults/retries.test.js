@@ -1,35 +1,20 @@
-import {selectIsOffline} from '@redux/selectors/app';
-import {selectCase} from '@redux/selectors/cases';
-import {editCase, forwardCase} from '@redux/thunks/cases';
-import {syncCases} from '@redux/thunks/sync';
+import {editCase} from '@redux/thunks/cases';
 import {retryJobs} from '@redux/thunks/uploads';
-import {createCase, fetchReport, returnCase} from './support/backOffice';
-import {ANY_ROUTE, REGISTER, UPLOAD} from './support/link';
-import {
-  dropRequest,
-  loseResponse,
-  respondWith,
-  showCaptivePortal,
-} from './support/linkFaults';
+import {fetchReport} from './support/backOffice';
+import {REGISTER} from './support/link';
+import {dropRequest, respondWith} from './support/linkFaults';
 import {
   DAY_MS,
-  MINUTE_MS,
   SECOND_MS,
-  findLocalFile,
   goOffline,
   goOnline,
   listJobs,
-  recordVisit,
   setUpAssignedCase,
-  setUpCompletedCase,
   setUpUnsentVisit,
   setUpVisitedCase,
   takePhoto,
 } from './support/officer';
 import {listStoredHashes} from './support/server';
-
-const listRegisteredIds = phone =>
-  phone.link.listRequests(REGISTER).map(request => request.json.id);
 
 const getBackoffSeconds = phone =>
   (Date.parse(listJobs(phone)[0].nextAttemptAt) - phone.getTimeMs()) /
@@ -44,55 +29,6 @@ const exhaustAttempts = async phone => {
   }
   return delays;
 };
-
-const setUpTwoVisitedCases = async () => {
-  const {phone, officer, caseId} = await setUpVisitedCase();
-  const {id: otherCaseId} = await createCase(officer);
-  await phone.dispatch(syncCases());
-  await recordVisit(phone, otherCaseId);
-  phone.link.clearRequests();
-  return {phone, caseId, otherCaseId};
-};
-
-describe('order', () => {
-  test('jobs run oldest first, across cases', async () => {
-    const {phone, caseId, otherCaseId} = await setUpTwoVisitedCases();
-    await goOffline(phone);
-    const photoIds = [
-      await takePhoto(phone, otherCaseId),
-      await takePhoto(phone, caseId),
-      await takePhoto(phone, otherCaseId),
-    ];
-
-    await goOnline(phone);
-
-    expect(listRegisteredIds(phone)).toEqual(photoIds);
-  });
-
-  test('a job in backoff holds back only the later jobs of its case', async () => {
-    const {phone, caseId, otherCaseId} = await setUpTwoVisitedCases();
-    phone.link.addFault(REGISTER, respondWith(503));
-
-    const firstId = await takePhoto(phone, caseId);
-    const secondId = await takePhoto(phone, caseId);
-    await takePhoto(phone, otherCaseId);
-
-    expect(listJobs(phone).map(job => job.mediaId)).toEqual([
-      firstId,
-      secondId,
-    ]);
-  });
-
-  test('a failed upload does not hold back later uploads', async () => {
-    const {phone, caseId} = await setUpVisitedCase();
-    phone.link.addFault(REGISTER, respondWith(400));
-
-    const failedId = await takePhoto(phone, caseId);
-    await takePhoto(phone, caseId);
-
-    expect(listJobs(phone).map(job => job.mediaId)).toEqual([failedId]);
-  });
-});
 
 describe('retries', () => {
   test('the backoff is 2^attempts × 10 s, capped at 30 min', async () => {
@@ -247,84 +183,4 @@ describe('time offline', () => {
 
     expect(listJobs(phone)).toEqual([]);
   });
-});
-
-describe('a lost response', () => {
-  test.each([REGISTER, UPLOAD])(
-    'to %s leaves one record and one file',
-    async route => {
-      const {phone, caseId, photoId: firstId} = await setUpVisitedCase();
-      phone.link.addFault(route, loseResponse);
-
-      const photoId = await takePhoto(phone, caseId);
-      await phone.advance(MINUTE_MS);
-
-      const {media} = await fetchReport(caseId);
-      expect(listJobs(phone)).toEqual([]);
-      expect(
-        media
-          .filter(({kind}) => kind === 'photo')
-          .map(({id}) => id)
-          .sort(),
-      ).toEqual([firstId, photoId].sort());
-      expect(listStoredHashes(photoId)).toHaveLength(1);
-    },
-  );
-
-  test('to the start and the end of a visit leaves one session', async () => {
-    const {phone, caseId} = await setUpUnsentVisit();
-    phone.link.addFault('POST /sessions', loseResponse, 2);
-
-    await goOnline(phone);
-    await phone.advance(MINUTE_MS);
-    await phone.advance(MINUTE_MS);
-
-    expect(listJobs(phone)).toEqual([]);
-    expect((await fetchReport(caseId)).sessions).toHaveLength(1);
-  });
-
-  test('to a forward does not forward the case again after its return', async () => {
-    const {phone, caseId} = await setUpCompletedCase();
-    phone.link.addFault('POST /cases/:id/forward', loseResponse);
-    await phone.dispatch(forwardCase(caseId));
-    await returnCase(caseId, 'Photograph the stock room');
-
-    await phone.advance(MINUTE_MS);
-
-    expect(listJobs(phone)).toEqual([]);
-    expect(phone.select(selectCase, caseId).status).toBe('rework');
-  });
-});
-
-describe('a captive portal', () => {
-  test.each([REGISTER, UPLOAD])(
-    'that answers %s counts as offline, and the local file stays',
-    async route => {
-      const {phone, caseId} = await setUpVisitedCase();
-      phone.link.addFault(route, showCaptivePortal);
-
-      const photoId = await takePhoto(phone, caseId);
-
-      expect(phone.select(selectIsOffline)).toBe(true);
-      expect(listJobs(phone)).toMatchObject([{state: 'pending', attempts: 0}]);
-      expect(findLocalFile(phone, photoId)).toBeDefined();
-    },
-  );
-
-  test.each([
-    ['an HTML page', showCaptivePortal],
-    ['JSON of its own', respondWith(200, {captive: true})],
-    ['status 204', respondWith(204)],
-  ])(
-    'that answers an edit with %s does not acknowledge it',
-    async (_, fault) => {
-      const {phone, caseId} = await setUpAssignedCase();
-      phone.link.addFault(ANY_ROUTE, fault);
-
-      await phone.dispatch(editCase(caseId, {tenureMonths: 24}));
-      await phone.advance(MINUTE_MS);
-
-      expect((await fetchReport(caseId)).case.tenureMonths).toBe(24);
-    },
-  );
 });

@@ -2,7 +2,7 @@ import {selectLaunchPhase} from '@redux/selectors/app';
 import {syncCases} from '@redux/thunks/sync';
 import {AppError} from '@utils/AppError';
 import {createCase, createOfficer} from '../support/backOffice';
-import {createGate} from '../support/linkFaults';
+import {createLatch} from '../support/linkFaults';
 import {launchSignedIn} from '../support/officer';
 import {AppKilledError} from '../support/phone';
 import {createLedger} from './ledger';
@@ -10,7 +10,7 @@ import {createLedger} from './ledger';
 const CHUNK_DURATION_MS = 6000;
 
 /** Two officers who share one phone, and two cases that start with the first of them. */
-export const createWorld = async () => {
+export const createContext = async () => {
   const officers = [await createOfficer(), await createOfficer()];
   const cases = [await createCase(officers[0]), await createCase(officers[0])];
   const phone = await launchSignedIn(officers[0], {
@@ -21,7 +21,7 @@ export const createWorld = async () => {
     officers,
     caseIds: cases.map(({id}) => id),
     ledger: createLedger(phone),
-    gate: createGate(),
+    latch: createLatch(),
     cancelKill: () => {},
     /** By case id: the last tenure that the app reported as saved, or null when unknown. */
     editedTenures: new Map(),
@@ -39,28 +39,28 @@ const isExpectedError = (phone, error) => {
   return error instanceof AppError || error instanceof AppKilledError;
 };
 
-export const catchExpectedErrors = (world, promise) =>
+export const catchExpectedErrors = (context, promise) =>
   promise.catch(error => {
-    if (!isExpectedError(world.phone, error)) {
-      world.unexpectedErrors.push(error);
+    if (!isExpectedError(context.phone, error)) {
+      context.unexpectedErrors.push(error);
     }
   });
 
-/** Does not wait for the response, which a gate can hold. */
-export const startSync = async world => {
+/** Does not wait for the response, which a latch can hold. */
+export const startSync = async context => {
   // A held sync can meet a storage failure that has ended when its error arrives.
-  world.phone.store.dispatch(syncCases()).catch(error => {
+  context.phone.store.dispatch(syncCases()).catch(error => {
     if (!(error instanceof AppError)) {
-      world.unexpectedErrors.push(error);
+      context.unexpectedErrors.push(error);
     }
   });
-  await world.phone.waitUntilIdle();
+  await context.phone.waitUntilIdle();
 };
 
-export const openGate = async world => {
-  world.gate.open();
-  world.gate = createGate();
-  await world.phone.waitUntilIdle();
+export const releaseLatch = async context => {
+  context.latch.release();
+  context.latch = createLatch();
+  await context.phone.waitUntilIdle();
 };
 
 /** Opens the app again after a kill or a failed launch, as its officer would. */
