@@ -62,7 +62,7 @@ const applyChanges = (state, changes) => {
   return nextState;
 };
 
-/** The conditions that the fakes read. They survive a relaunch, like a phone's surroundings. */
+/** The conditions that the fakes read. They survive a relaunch. */
 export const createDeviceState = (backing, initialChanges) => {
   const listeners = new Set();
   let state = applyChanges(DEFAULT_STATE, {

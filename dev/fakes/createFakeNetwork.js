@@ -3,7 +3,7 @@ import axios, {AxiosError} from 'axios';
 const sendWithPlatformAdapter = config =>
   axios.getAdapter(['xhr', 'http', 'fetch'], config)(config);
 
-/** The network status, JSON calls and file transfers. Disconnecting cuts the requests in flight. */
+/** The network status, JSON calls and file transfers. Disconnecting aborts the requests in flight. */
 export const createFakeNetwork = ({
   state,
   clock,

@@ -4,8 +4,8 @@ const container = document.getElementById('root');
 
 // The panel loads this same page in a phone-sized frame, which gives the app a phone-sized window.
 if (window.innerWidth >= MIN_PANEL_WIDTH_PX) {
-  const {renderWorkbench} = await import('./panel/renderWorkbench.js');
-  renderWorkbench(container);
+  const {renderPreviewPage} = await import('./panel/renderPreviewPage.js');
+  renderPreviewPage(container);
 } else {
   const {renderPhone} = await import('./renderPhone.js');
   await renderPhone(container);

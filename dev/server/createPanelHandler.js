@@ -1,6 +1,6 @@
 import {json} from 'node:stream/consumers';
 
-const listPlaces = database =>
+const listCaseLocations = database =>
   database('cases').select('borrowerName', {
     lat: 'expectedLat',
     lng: 'expectedLng',
@@ -9,7 +9,7 @@ const listPlaces = database =>
 /** Returns a request handler that serves the control panel's routes, and passes the rest to `app`. */
 export const createPanelHandler = ({app, database, switches}) => {
   const routes = {
-    'GET /dev/places': () => listPlaces(database),
+    'GET /dev/case-locations': () => listCaseLocations(database),
     'GET /dev/switches': () => switches,
     'PATCH /dev/switches': async request =>
       Object.assign(switches, await json(request)),

@@ -35,7 +35,7 @@ const parseRetryAfterSeconds = ({'retry-after': header, date}) => {
 const isJsonObject = data => typeof data === 'object' && data !== null;
 
 /**
- * A success removes a job, so a proxy's own 2xx must not pass for one. A request names
+ * A success removes a job, so a proxy's own 2xx must not count as one. A request names
  * the `expectedMime` of its file or an `expectedField` of its JSON.
  */
 const isSuccess = ({status, headers, data, config}) => {

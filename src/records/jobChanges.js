@@ -26,7 +26,7 @@ export const removeJobs = jobs => jobs.map(job => removeRecord('jobs', job));
 
 /**
  * Returns the changes that append one job for each `{action, …}` in `descriptions`.
- * New work also withdraws a refused forward, so that its retry cannot lock that work out.
+ * New work also withdraws a refused forward, so that its retry cannot close the case before that work is sent.
  */
 export const enqueueJobs = (records, caseId, descriptions) => {
   const lastSequence = Object.values(records.jobs).reduce(

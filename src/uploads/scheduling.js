@@ -22,7 +22,7 @@ const dependsOn = (job, otherJob) => {
 
 /**
  * Returns the oldest job that can run, from `jobs` in sequence order.
- * A job in backoff holds back the later jobs of its case. A failed job holds back only
+ * A job in backoff blocks the later jobs of its case. A failed job blocks only
  * the jobs that depend on it.
  */
 export const findNextJob = (jobs, isInBackoff) => {

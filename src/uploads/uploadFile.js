@@ -31,7 +31,7 @@ const saveOffset = (recordStore, jobId, receivedBytes) =>
     return [putRecord('jobs', {...job, receivedBytes, attempts})];
   });
 
-/** Resolves the file's `remoteKey`. A cut transfer resumes at once while it advances. */
+/** Resolves the file's `remoteKey`. An aborted transfer resumes at once while it advances. */
 const transferFile = async (job, context) => {
   const {api, services, recordStore, signal, onProgress} = context;
   const media = findMedia(recordStore.getRecords(), job.caseId, job.mediaId);

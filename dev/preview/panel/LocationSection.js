@@ -13,32 +13,38 @@ const ACCURACY_OPTIONS = listMeterOptions([5, 12, 60, 180, 900]);
 
 /** Keeps the phone near the last case whose borrower was the app's screen title. */
 const LocationSection = ({controls, state, screenTitle, update}) => {
-  const [place, setPlace] = useState(null);
+  const [caseLocation, setCaseLocation] = useState(null);
   const [distanceM, setDistanceM] = useState(40);
 
   useEffect(() => {
-    fetch('/api/dev/places')
+    fetch('/api/dev/case-locations')
       .then(response => response.json())
-      .then(places =>
-        places.find(({borrowerName}) => borrowerName === screenTitle),
+      .then(caseLocations =>
+        caseLocations.find(({borrowerName}) => borrowerName === screenTitle),
       )
-      .then(openPlace => openPlace && setPlace(openPlace));
+      .then(
+        openCaseLocation =>
+          openCaseLocation && setCaseLocation(openCaseLocation),
+      );
   }, [screenTitle]);
 
   useEffect(() => {
-    if (place) {
+    if (caseLocation) {
       controls.update({
-        position: distanceM === null ? null : offsetPoint(place, distanceM),
+        position:
+          distanceM === null ? null : offsetPoint(caseLocation, distanceM),
       });
     }
-  }, [controls, place, distanceM]);
+  }, [controls, caseLocation, distanceM]);
 
   return (
     <section>
       <h2>Location</h2>
       <label>
         Near
-        <output>{place?.borrowerName ?? 'The case that you open'}</output>
+        <output>
+          {caseLocation?.borrowerName ?? 'The case that you open'}
+        </output>
       </label>
       <Select
         label="Distance"

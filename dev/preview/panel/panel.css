@@ -10,7 +10,7 @@ body {
   font: 14px/20px Nunito-Regular;
 }
 
-.workbench {
+.preview-page {
   display: flex;
   gap: 32px;
   justify-content: center;

@@ -13,7 +13,7 @@ const readScreenTitle = appDocument =>
   )?.textContent;
 
 /** Shows the app at phone size beside the controls of its fake device. */
-const Workbench = () => {
+const PreviewPage = () => {
   const frameRef = useRef(null);
   const [device, setDevice] = useState(null);
 
@@ -41,7 +41,7 @@ const Workbench = () => {
   const relaunch = () => frameRef.current.contentWindow.location.reload();
 
   return (
-    <main className="workbench">
+    <main className="preview-page">
       <iframe ref={frameRef} title="Doorstep" src="/" />
       {device && (
         <aside aria-label="Control panel">
@@ -65,4 +65,4 @@ const Workbench = () => {
   );
 };
 
-export default Workbench;
+export default PreviewPage;
