@@ -17,7 +17,12 @@ export const connectDatabase = async (databaseUrl = readDatabaseUrl()) => {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     },
-    pool: {min: 0, max: 10},
+    pool: {
+      min: 0,
+      max: 10,
+      // After a fatal error, a connection returns to the pool before its socket closes.
+      validate: connection => connection.readyForQuery,
+    },
     migrations: {directory: MIGRATIONS_DIRECTORY},
     wrapIdentifier: (identifier, wrap) => wrap(toSnakeCase(identifier)),
     postProcessResponse: convertRowKeys,
