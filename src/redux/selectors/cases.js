@@ -8,7 +8,13 @@ import {
 } from '@records/queries';
 import {compareStrings} from '@utils/collections';
 import {selectEvidenceSummary} from './evidence';
-import {countJobs, groupJobsByCase, selectCaseJobs, selectJobs} from './jobs';
+import {
+  countJobs,
+  groupJobsByCase,
+  selectCaseJobs,
+  selectJobs,
+  selectJobsByCase,
+} from './jobs';
 
 /** The case with its unsent changes, or undefined once it has left this phone. */
 export const selectCase = createSelector(
@@ -48,6 +54,17 @@ export const selectCompletedCases = createTabSelector(
   (first, second) =>
     compareStrings(second.forwardedAt ?? '', first.forwardedAt ?? '') ||
     compareStrings(first.dealNumber, second.dealNumber),
+);
+
+/** A case whose forward is queued is locked, and needs nothing more from the officer. */
+export const selectUnforwardedCount = createSelector(
+  [selectCompletedCases, selectJobsByCase],
+  (cases, jobsByCase) =>
+    cases.filter(
+      loanCase =>
+        loanCase.status === 'completed' &&
+        !getLockReason(loanCase, jobsByCase[loanCase.id] ?? []),
+    ).length,
 );
 
 /** Returns 'reassigned', 'forwarded', 'accepted', 'forwardQueued', or null when editable. */

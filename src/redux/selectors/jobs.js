@@ -15,7 +15,7 @@ export const groupJobsByCase = jobs => {
   return jobsByCase;
 };
 
-const selectJobsByCase = createSelector([selectJobs], groupJobsByCase);
+export const selectJobsByCase = createSelector([selectJobs], groupJobsByCase);
 
 export const selectCaseJobs = (state, caseId) =>
   selectJobsByCase(state)[caseId] ?? NO_JOBS;

@@ -5,7 +5,10 @@ import CompletedCaseCard from '@components/cards/CompletedCaseCard';
 import EmptyState from '@components/feedback/EmptyState';
 import TabScreen from '@components/layout/TabScreen';
 import {useCaseSearch} from '@hooks/useCaseSearch';
-import {selectCompletedCases, selectLockReason} from '@redux/selectors/cases';
+import {
+  selectCompletedCases,
+  selectUnforwardedCount,
+} from '@redux/selectors/cases';
 
 const renderCase = ({item}) => <CompletedCaseCard loanCase={item} />;
 
@@ -19,14 +22,7 @@ const CompletedScreen = () => {
   const {t} = useTranslation();
   const cases = useSelector(selectCompletedCases);
   const {query, setQuery, matchingCases} = useCaseSearch(cases);
-  // A case whose forward is queued is locked, and needs nothing more from the officer.
-  const unforwardedCount = useSelector(
-    state =>
-      cases.filter(
-        ({id, status}) =>
-          status === 'completed' && !selectLockReason(state, id),
-      ).length,
-  );
+  const unforwardedCount = useSelector(selectUnforwardedCount);
   const forwardedCount = cases.filter(
     ({status}) => status === 'forwarded',
   ).length;
